@@ -1,0 +1,31 @@
+import { logger } from "firebase-functions/logger";
+import pLimit from "p-limit";
+import { querySummariesDueForSweep } from "@/domain/queries/dogs";
+import { buildQuery } from "../core/database";
+import { generateDogTasks } from "./generateDogTasks";
+
+const PAGE_SIZE = 200;
+const CONCURRENT_DOG_COUNT = 25;
+
+/**
+ * Generates tasks for every dog whose day has turned, and resolves to how many it found. A finished dog
+ * leaves the query, so an interrupted sweep resumes at the next run, as does a dog that failed.
+ */
+export async function sweepDogs(nowMs: number): Promise<number> {
+  const limitConcurrency = pLimit(CONCURRENT_DOG_COUNT);
+  const firstPage = buildQuery(querySummariesDueForSweep(nowMs)).select("nextSweepAt").limit(PAGE_SIZE);
+  let dogCount = 0;
+  let page = await firstPage.get();
+  while (!page.empty) {
+    await Promise.all(
+      page.docs.map(({ id: dogId }) =>
+        limitConcurrency(generateDogTasks, dogId, nowMs).catch((error: unknown) =>
+          logger.error(`generateDogTasks failed for dogId ${dogId}`, error),
+        ),
+      ),
+    );
+    dogCount += page.size;
+    page = await firstPage.startAfter(page.docs.at(-1)).get();
+  }
+  return dogCount;
+}
