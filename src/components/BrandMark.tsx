@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { Image } from "react-native";
+
+export function BrandMark({ size }: { size: number }): ReactElement {
+  return (
+    <Image
+      aria-hidden
+      alt=""
+      source={require("../../assets/mark.png")}
+      style={{ width: size, height: size }}
+    />
+  );
+}

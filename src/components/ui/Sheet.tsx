@@ -1,0 +1,54 @@
+import { use, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { spacing } from "@/theme/dimensions";
+import { IconButton } from "./IconButton";
+import { KeyboardPaddedView } from "./keyboard";
+import { ShellContext } from "./ShellContext";
+import { Heading } from "./Text";
+import { useIsMotionReduced } from "./useIsMotionReduced";
+
+export type SheetProps = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>;
+
+/** A floating sheet. It is open while mounted, so render it conditionally and its state resets on close. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
+  const { areSheetsHidden } = use(ShellContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!areSheetsHidden}
+      animationType={isMotionReduced ? "none" : "fade"}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardPaddedView>
+        <View
+          className="flex-1 justify-end px-8"
+          style={{ paddingTop: insets.top + spacing[8], paddingBottom: Math.max(insets.bottom, spacing[24]) }}
+        >
+          <View className="z-10 w-full max-w-column shrink gap-8 self-center rounded-card bg-page py-16">
+            <View className="flex-row items-center gap-12 px-16">
+              <Heading variant="title" numberOfLines={3} className="flex-1">
+                {title}
+              </Heading>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
+              contentContainerClassName="gap-12 px-16"
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View className="gap-8 px-16 pt-8">{footer}</View> : null}
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+        </View>
+      </KeyboardPaddedView>
+    </Modal>
+  );
+}

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import type { KeyboardFooterProps, KeyboardScrollViewProps } from "./keyboardProps";
+
+// A browser scrolls the focused field into view by itself, so the web build omits the keyboard library.
+
+export { Fragment as KeyboardProvider } from "react";
+
+export function KeyboardScrollView({
+  contentContainerStyle,
+  children,
+}: KeyboardScrollViewProps): ReactElement {
+  // tabIndex lets a keyboard user scroll a screen that has no controls.
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={contentContainerStyle}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function KeyboardFooter({ children }: KeyboardFooterProps): ReactElement {
+  return <View>{children}</View>;
+}
+
+export function KeyboardPaddedView({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-1">{children}</View>;
+}
