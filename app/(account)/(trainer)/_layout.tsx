@@ -1,0 +1,1 @@
+export { TrainerTabLayout as default } from "@/features/shell/TabLayouts";

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { ErrorBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Choice } from "@/components/ui/Choice";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { Heading } from "@/components/ui/Text";
+import { TextField } from "@/components/ui/TextField";
+import { signOutAndErase } from "@/data/auth/authState";
+import {
+  findOwnPendingSignUp,
+  pendingSignUp,
+  signUpDetailsSchema,
+  type SignUpDetails,
+} from "@/data/auth/passwordAuth";
+import { callServer } from "@/data/callServer";
+import { getDeviceTimezone } from "@/device/locale";
+import { completeSignUpCallable } from "@/domain/callables/accounts";
+import { Field } from "../forms/Field";
+import { RequestFallback } from "../forms/RequestFallback";
+import { useAppForm } from "../forms/useAppForm";
+import { useRequest } from "../forms/useRequest";
+
+const ROLE_OPTIONS = [
+  { value: "family", label: "I have a dog" },
+  { value: "trainer", label: "I'm a dog trainer" },
+] as const;
+
+async function completeSignUp({ role, displayName }: Omit<SignUpDetails, "email">): Promise<void> {
+  await callServer(completeSignUpCallable, { role, displayName, timezone: getDeviceTimezone() });
+  await pendingSignUp.clear();
+}
+
+function DetailsForm(): ReactElement {
+  const form = useAppForm({
+    schema: signUpDetailsSchema.omit({ email: true }),
+    defaultValues: { role: "family", displayName: "" },
+    onSubmit: completeSignUp,
+  });
+  return (
+    <>
+      <Field form={form} name="displayName">
+        {(input) => <TextField label="Your name" autoComplete="name" {...input} />}
+      </Field>
+      <Field form={form} name="role">
+        {(input) => <Choice label="Which are you?" options={ROLE_OPTIONS} {...input} />}
+      </Field>
+      <ErrorBanner message={form.submitError} />
+      <Button label="Finish" isBusy={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
+}
+
+/** Shown while a signed-in user has no account record. It asks for details only if this device saved none. */
+export function FinishSignUpScreen(): ReactElement {
+  const request = useRequest("finishSignUp", async () => {
+    const details = await findOwnPendingSignUp();
+    if (details) await completeSignUp(details);
+    return { needsDetails: details === null };
+  });
+  return (
+    <ScreenFrame footer={<Button label="Sign out" variant="plain" onPress={signOutAndErase} />}>
+      <Heading level={1} variant="display" className="pt-32">
+        Setting up your account
+      </Heading>
+      {request.data?.needsDetails ? <DetailsForm /> : <RequestFallback request={request} />}
+    </ScreenFrame>
+  );
+}

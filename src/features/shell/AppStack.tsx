@@ -1,0 +1,9 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { usePalette } from "@/theme/usePalette";
+
+/** A native stack without the system header; screens draw their own. */
+export function AppStack(): ReactElement {
+  const palette = usePalette();
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }} />;
+}
