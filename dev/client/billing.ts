@@ -1,0 +1,16 @@
+import { callServer } from "@/data/callServer";
+import type { Billing } from "@/data/services";
+import { devBillingCallable } from "../standIns/billing/callable";
+
+export const billingStandIn: Billing = {
+  getPlan: async () => ({
+    name: "Treatpouch Pro",
+    price: "$19.99",
+    period: "month",
+    terms:
+      "Renews every month until you cancel. Cancel any time in Settings. This test store charges nothing.",
+    managementUrl: "",
+  }),
+  purchase: () => callServer(devBillingCallable, { action: "purchase" }),
+  restore: () => callServer(devBillingCallable, { action: "restore" }),
+};

@@ -1,0 +1,64 @@
+import { applyWrites } from "@/data/cache/applyWrites";
+import type { ListenerObserver } from "@/data/cache/listenerRegistry";
+import type { Target } from "@/data/cache/target";
+import type { Write } from "@/data/outbox/write";
+import type { Collection } from "@/domain/collections";
+import type { WithId } from "@/domain/records/fields";
+
+// Replaces the three modules that reach Firebase, so that screens run on the real store and outbox under Jest.
+
+let storedWrites: Write[] = [];
+const listeners = new Set<() => void>();
+
+function storeWrite(write: Write) {
+  storedWrites.push(write);
+  listeners.forEach((listener) => listener());
+}
+
+export const fakeBackend = {
+  userId: null as string | null,
+  /** The writes that the outbox has sent. */
+  sentWrites: [] as Write[],
+  /** Receives the callable's name and input. */
+  callServer: jest.fn(),
+
+  addRecord<Fields extends object>({ path, schema }: Collection<Fields>, record: WithId<Fields>) {
+    storeWrite({
+      id: record.id,
+      operation: "set",
+      path,
+      documentId: record.id,
+      fields: { ...schema.parse(record) },
+      description: "",
+    });
+  },
+
+  async sendWrite(write: Write) {
+    fakeBackend.sentWrites.push(write);
+    storeWrite(write);
+    return "accepted";
+  },
+
+  startListener(target: Target, _schema: unknown, observer: ListenerObserver) {
+    function emitRecords() {
+      const writes = storedWrites.filter(
+        ({ path, documentId }) => path === target.path && (target.documentId ?? documentId) === documentId,
+      );
+      observer.onRecords(applyWrites([], target, writes));
+    }
+    listeners.add(emitRecords);
+    emitRecords();
+    return () => listeners.delete(emitRecords);
+  },
+
+  reset() {
+    storedWrites = [];
+    listeners.clear();
+    fakeBackend.userId = null;
+    fakeBackend.sentWrites = [];
+    fakeBackend.callServer.mockReset();
+    fakeBackend.callServer.mockImplementation(async (name) =>
+      name === "getCapabilities" ? { hasAssistant: true, hasMail: true, hasGoogleCalendar: true } : null,
+    );
+  },
+};
