@@ -1,0 +1,74 @@
+import { addDays, getLocalDate, type LocalDate } from "../dates";
+import type { DogAccess } from "../records/dog";
+import type { RoutineItem } from "../records/plan";
+import type { Log } from "../records/task";
+import { isCompleted, listActiveLogs, type FoldedTask } from "./foldLogs";
+import { getTaskId } from "./planTasks";
+import { isDueOn } from "./recurrence";
+
+function areIndependentLogs(first: Log, second: Log): boolean {
+  return (
+    first.authorId !== second.authorId &&
+    !first.seenLogIds.includes(second.id) &&
+    !second.seenLogIds.includes(first.id)
+  );
+}
+
+/**
+ * Of one task's `logs`, those in which different people gave the dose without seeing each other's log,
+ * oldest first. Empty when there is no double dose.
+ */
+export function listDoubleDoseLogs(logs: Log[]): Log[] {
+  const givenLogs = listActiveLogs(logs).filter((log) => log.task.kind === "medication" && isCompleted(log));
+  return givenLogs.filter((log) => givenLogs.some((other) => areIndependentLogs(log, other)));
+}
+
+/** True for a medication that is due weekly or less often. Only its missed doses carry over. */
+export function isInfrequentMedication({ kind, recurrence }: RoutineItem): boolean {
+  if (kind !== "medication") return false;
+  switch (recurrence.type) {
+    case "daily":
+      return false;
+    case "weekdays":
+      return recurrence.daysOfWeek.length === 1;
+    case "interval":
+      return recurrence.intervalDays >= 7;
+    case "monthly":
+    case "once":
+      return true;
+  }
+}
+
+/** After a course has ended, its last dose stays current only until the next one would have been due. */
+function findCurrentDoseDate(medication: RoutineItem, today: LocalDate): LocalDate | null {
+  const openEndedMedication = { ...medication, endDate: null };
+  for (let date = today; date >= medication.startDate; date = addDays(date, -1)) {
+    if (isDueOn(openEndedMedication, date)) return isDueOn(medication, date) ? date : null;
+  }
+  return null;
+}
+
+/** The task ids of each infrequent medication's latest doses that were due on or before `today`. */
+export function listLatestDoseTaskIds(routineItems: RoutineItem[], today: LocalDate): string[] {
+  const taskIds = routineItems.filter(isInfrequentMedication).flatMap((medication) => {
+    const date = findCurrentDoseDate(medication, today);
+    if (date === null) return [];
+    return medication.slots.map((slot) => getTaskId(date, { sourceId: medication.id, slotId: slot.id }));
+  });
+  return [...new Set(taskIds)];
+}
+
+/**
+ * Selects the earlier doses that Today shows: those still pending, and those given or skipped today, so that
+ * the household sees the result. `latestDoses` has to come from stored tasks, which exist only for dates on
+ * which the medication was in the app.
+ */
+export function selectCarriedOverDoses(
+  latestDoses: FoldedTask[],
+  { joinedOn, timezone }: Pick<DogAccess, "joinedOn" | "timezone">,
+  today: LocalDate,
+): FoldedTask[] {
+  return latestDoses
+    .filter(({ date }) => joinedOn !== null && date >= joinedOn && date < today)
+    .filter(({ effectiveLog }) => !effectiveLog || getLocalDate(effectiveLog.doneAt, timezone) === today);
+}
