@@ -1,0 +1,1 @@
+export { DraggableRows } from "./DraggableRows";
