@@ -1,4 +1,5 @@
 import type { MilestoneGoal, SkillLevel } from "../records/progress";
+import { sortByTitle } from "../training/sortByTitle";
 
 /** Indexed by level. */
 export const LEVEL_NAMES = [
@@ -9,6 +10,8 @@ export const LEVEL_NAMES = [
   "Out and about",
   "Reliable anywhere",
 ] as const;
+
+export const MAX_LEVEL = LEVEL_NAMES.length - 1;
 
 /** Formats "3 · With mild distractions". */
 export function formatLevel(level: number): string {
@@ -24,4 +27,15 @@ export function countReachedTargets(goal: MilestoneGoal, skillLevels: SkillLevel
 /** A goal without targets is met only when its author ticks it. */
 export function hasReachedAllTargets(goal: MilestoneGoal, skillLevels: SkillLevel[]): boolean {
   return goal.targets.length > 0 && countReachedTargets(goal, skillLevels) === goal.targets.length;
+}
+
+/** The dog's assessed skills plus, at level 0, those that only a milestone names. Ordered by title. */
+export function listTrackedSkills(skillLevels: SkillLevel[], goals: MilestoneGoal[]): SkillLevel[] {
+  const skillsById = new Map(skillLevels.map((skill) => [skill.id, skill]));
+  for (const { skillId, title } of goals.flatMap((goal) => goal.targets)) {
+    if (!skillsById.has(skillId)) {
+      skillsById.set(skillId, { id: skillId, title, level: 0, history: [], updatedAt: 0 });
+    }
+  }
+  return sortByTitle([...skillsById.values()]);
 }

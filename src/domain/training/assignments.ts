@@ -1,5 +1,5 @@
 import { ALL_WEEKDAYS, type LocalDate } from "../dates";
-import type { MethodElement } from "../records/element";
+import { ASSIGNABLE_ELEMENT_TYPES, type MethodElement } from "../records/element";
 import type { Assignment, AssignmentChanges, AssignmentSchedule } from "../records/plan";
 
 export const DEFAULT_ASSIGNMENT_SCHEDULE: AssignmentSchedule = {
@@ -8,7 +8,31 @@ export const DEFAULT_ASSIGNMENT_SCHEDULE: AssignmentSchedule = {
   durationMin: 5,
 };
 
+/** Above this many running exercises, the app notes that families follow short plans better. */
+export const SHORT_PLAN_EXERCISE_COUNT = 5;
+
+export const END_BEFORE_START_MESSAGE = "The last day can't be before the day this was assigned.";
+
 type CreationContext = { authorId: string; today: LocalDate; nowMs: number };
+type CopiedText = Pick<Assignment, "kind" | "title" | "body" | "steps" | "successCriteria">;
+
+export type AssignmentState = "running" | "paused" | "ended";
+
+export function isAssignable(element: Pick<MethodElement, "type">): boolean {
+  return ASSIGNABLE_ELEMENT_TYPES.includes(element.type);
+}
+
+function copyElementText({ type, title, body, steps, successCriteria }: MethodElement): CopiedText {
+  return { kind: type === "activity" ? "exercise" : "management", title, body, steps, successCriteria };
+}
+
+function areStepsEqual(first: string[], second: string[]): boolean {
+  return first.length === second.length && first.every((step, index) => step === second[index]);
+}
+
+export function clampStepIndex(stepIndex: number, steps: string[]): number {
+  return Math.max(0, Math.min(stepIndex, steps.length - 1));
+}
 
 /** The assignment takes the element's id, so a dog has one assignment and one thread per element. */
 export function createAssignment(
@@ -17,13 +41,9 @@ export function createAssignment(
 ): Assignment {
   return {
     ...DEFAULT_ASSIGNMENT_SCHEDULE,
+    ...copyElementText(element),
     id: element.id,
     elementId: element.id,
-    kind: element.type === "activity" ? "exercise" : "management",
-    title: element.title,
-    body: element.body,
-    steps: element.steps,
-    successCriteria: element.successCriteria,
     hasCustomSteps: false,
     note: "",
     currentStepIndex: 0,
@@ -43,8 +63,65 @@ export function applyAssignmentChanges(
   const changed = { ...assignment, ...changes, updatedAt: nowMs };
   return {
     ...changed,
-    hasCustomSteps:
-      assignment.hasCustomSteps || JSON.stringify(changed.steps) !== JSON.stringify(assignment.steps),
-    currentStepIndex: Math.max(0, Math.min(changed.currentStepIndex, changed.steps.length - 1)),
+    hasCustomSteps: assignment.hasCustomSteps || !areStepsEqual(changed.steps, assignment.steps),
+    currentStepIndex: clampStepIndex(changed.currentStepIndex, changed.steps),
   };
+}
+
+/** True when `assignment` differs from `element` in more than its tailored steps. */
+export function isCopyOutdated(assignment: Assignment, element: MethodElement): boolean {
+  const text = copyElementText(element);
+  return (
+    text.kind !== assignment.kind ||
+    text.title !== assignment.title ||
+    text.body !== assignment.body ||
+    text.successCriteria !== assignment.successCriteria ||
+    (!assignment.hasCustomSteps && !areStepsEqual(text.steps, assignment.steps))
+  );
+}
+
+/** Copies the current text of `element`. Tailored steps are kept unless `replacesCustomSteps` is true. */
+export function refreshAssignment(
+  assignment: Assignment,
+  element: MethodElement,
+  { replacesCustomSteps, nowMs }: { replacesCustomSteps: boolean; nowMs: number },
+): Assignment {
+  const hasCustomSteps = assignment.hasCustomSteps && !replacesCustomSteps;
+  const steps = hasCustomSteps ? assignment.steps : element.steps;
+  return {
+    ...assignment,
+    ...copyElementText(element),
+    steps,
+    hasCustomSteps,
+    currentStepIndex: clampStepIndex(assignment.currentStepIndex, steps),
+    updatedAt: nowMs,
+  };
+}
+
+/** Assigns `element` again over a paused or ended assignment, which keeps its tailoring. */
+export function restartAssignment(
+  assignment: Assignment,
+  element: MethodElement,
+  { authorId, today, nowMs }: CreationContext,
+): Assignment {
+  return {
+    ...refreshAssignment(assignment, element, { replacesCustomSteps: false, nowMs }),
+    active: true,
+    startDate: today,
+    endDate: null,
+    createdBy: authorId,
+  };
+}
+
+export function getAssignmentState({ active, endDate }: Assignment, today: LocalDate): AssignmentState {
+  if (endDate !== null && endDate < today) return "ended";
+  return active ? "running" : "paused";
+}
+
+export function listRunningAssignments(assignments: Assignment[], today: LocalDate): Assignment[] {
+  return assignments.filter((assignment) => getAssignmentState(assignment, today) === "running");
+}
+
+export function countRunningExercises(assignments: Assignment[], today: LocalDate): number {
+  return listRunningAssignments(assignments, today).filter(({ kind }) => kind === "exercise").length;
 }
