@@ -1,3 +1,28 @@
+import { onDocumentWritten } from "firebase-functions/firestore";
+import { collections } from "@/domain/collections";
 import type { Area } from "../core/area";
+import { onDogRecordCreated } from "../core/triggers";
+import { bookSession, cancelSession, moveSession } from "./bookingHandlers";
+import { closeClientWork } from "./closeClientWork";
+import { markFlagsSeen } from "./markFlagsSeen";
+import { updateLogFlag, updateQuickEntryFlag } from "./updateFlags";
 
-export const sessionsArea: Area = {};
+export const sessionsArea: Area = {
+  handlers: [bookSession, moveSession, cancelSession, markFlagsSeen],
+  createFunctions: () => ({
+    updateLogFlag: onDogRecordCreated(collections.logs, (dogId, log) =>
+      updateLogFlag(dogId, log, Date.now()),
+    ),
+    updateQuickEntryFlag: onDogRecordCreated(collections.quickEntries, (dogId, entry) =>
+      updateQuickEntryFlag(dogId, entry, Date.now()),
+    ),
+    closeClientWork: onDocumentWritten(
+      { document: "dogs/{dogId}", retry: true },
+      async ({ data, params }) => {
+        const trainerId: string | null | undefined = data?.before.get("trainerId");
+        const isStillClient = data?.after.get("trainerId") === trainerId && !data?.after.get("archived");
+        if (trainerId && !isStillClient) await closeClientWork(trainerId, params.dogId, Date.now());
+      },
+    ),
+  }),
+};

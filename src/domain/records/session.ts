@@ -29,6 +29,8 @@ export const draftContentSchema = z.object({
   recap: bodySchema,
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
+export type Assessment = DraftContent["assessments"][number];
+export type AssignmentChange = DraftContent["assignmentChanges"][number];
 
 /** The document id is the session's id. */
 export const draftSchema = z.object({
@@ -41,6 +43,13 @@ export const draftSchema = z.object({
   updatedAt: epochMsSchema,
 });
 export type Draft = WithId<z.infer<typeof draftSchema>>;
+
+/** The states in which a draft still waits for its trainer. */
+export const OPEN_DRAFT_STATES: Draft["state"][] = ["generating", "ready", "failed"];
+
+export function isDraftOpen(draft: Draft | null): boolean {
+  return draft !== null && OPEN_DRAFT_STATES.includes(draft.state);
+}
 
 /** The trainer's edited copy of the draft with the same id and `requestId`. */
 export const draftEditSchema = draftContentSchema.extend({ requestId: idSchema, updatedAt: epochMsSchema });

@@ -1,0 +1,1 @@
+export { TrainerHomeScreen as default } from "@/features/trainerHome/TrainerHomeScreen";
