@@ -46,5 +46,7 @@ export default {
         "@media (prefers-color-scheme: dark)": { ":root": createColorVariables(palettes.dark) },
       }),
     ),
+    // A multiline field grows with its text on phones; this does the same in a browser.
+    plugin(({ addUtilities }) => addUtilities({ ".size-to-content": { fieldSizing: "content" } })),
   ],
 } satisfies Config;

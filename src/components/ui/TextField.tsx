@@ -44,7 +44,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          className={`min-w-0 flex-1 p-12 font-regular text-strong text-text web:outline-none ${inputProps.multiline ? "min-h-textarea" : ""}`}
+          className={`min-w-0 flex-1 p-12 font-regular text-strong text-text web:outline-none ${inputProps.multiline ? "min-h-textarea web:size-to-content" : ""}`}
         />
         {control}
       </View>
