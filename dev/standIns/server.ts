@@ -11,7 +11,8 @@ export async function startStandInServer(port: number): Promise<Server> {
   const app = express();
   app.use("/mail", createMailRouter());
   app.use("/push", createPushRouter());
-  app.use("/google", createGoogleRouter());
+  // Google's library keeps only the origin of its root URL, so this router takes no prefix.
+  app.use(createGoogleRouter());
   const server = app.listen(port, LOOPBACK_HOST);
   await once(server, "listening");
   return server;

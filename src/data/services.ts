@@ -20,7 +20,7 @@ export type Billing = {
   restore: () => Promise<PlanTier>;
 };
 
-export type PushMessage = { title: string; body: string; href: string };
+export type PushMessage = { title: string; body: string; href: string; dogId: string | null };
 
 export type PushHandlers = {
   /** A message arrived while the app was in the foreground. */

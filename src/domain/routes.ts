@@ -47,6 +47,7 @@ export const routes = {
   sessionNotes: (sessionId: string) => `/session/${sessionId}/notes`,
   sessionDraft: (sessionId: string) => `/session/${sessionId}/draft`,
   questions: "/questions",
+  questionThread: (dogId: string, threadId: string) => `/dogs/${dogId}/questions/${threadId}`,
   /** The methodology as a trainer's tab. */
   methodology: "/methodology",
   /** The same list as an inner screen, for self-trainers. */

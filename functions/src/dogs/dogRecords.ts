@@ -49,6 +49,7 @@ export function writeNewDog(
     nextMilestoneTitle: null,
     flags: [],
     unansweredThreadIds: [],
+ lastMessageAtByThreadId: {},
     upcomingSessions: [],
     generatedThrough: today,
     nextSweepAt: getNextMidnightMs(nowMs, household.timezone),

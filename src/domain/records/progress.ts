@@ -82,6 +82,8 @@ export const summarySchema = z.object({
   flags: z.array(flagSchema),
   /** Threads whose last message is the family's. */
   unansweredThreadIds: z.array(idSchema),
+  /** When each thread last had a message, so that the inbox sorts threads without reading them. */
+  lastMessageAtByThreadId: z.record(z.string(), epochMsSchema),
   /** The next planned sessions, soonest first. Readers skip those that have ended. */
   upcomingSessions: z.array(z.object({ id: idSchema, start: epochMsSchema, end: epochMsSchema })),
   /** The last date whose tasks are stored. */
