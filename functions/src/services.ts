@@ -10,7 +10,14 @@ export type Mail = {
   send: (message: MailMessage) => Promise<void>;
 };
 
-export type PushMessage = { id: string; userId: string; title: string; body: string; href: string; dogId: string | null };
+export type PushMessage = {
+  id: string;
+  userId: string;
+  title: string;
+  body: string;
+  href: string;
+  dogId: string | null;
+};
 
 /** The server half of the gateway; the device half has `register`. */
 export type PushGateway = { send: (message: PushMessage) => Promise<void> };

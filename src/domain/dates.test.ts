@@ -10,12 +10,17 @@ test("a wall-clock time inside the spring clock change moves forward", () => {
 });
 
 test("the next midnight is 23 hours after the start of the spring clock-change day", () => {
-  expect(getNextMidnightMs(Date.parse("2027-03-14T05:00:00Z"), "America/New_York")).toBe(Date.parse("2027-03-15T04:00:00Z"));
+  expect(getNextMidnightMs(Date.parse("2027-03-14T05:00:00Z"), "America/New_York")).toBe(
+    Date.parse("2027-03-15T04:00:00Z"),
+  );
 });
 
 test("a day whose midnight is skipped starts at 01:00", () => {
   const startMs = getNextMidnightMs(Date.parse("2027-03-13T18:00:00Z"), "America/Havana");
-  expect([getLocalDate(startMs - 1, "America/Havana"), getLocalDate(startMs, "America/Havana")]).toEqual(["2027-03-13", "2027-03-14"]);
+  expect([getLocalDate(startMs - 1, "America/Havana"), getLocalDate(startMs, "America/Havana")]).toEqual([
+    "2027-03-13",
+    "2027-03-14",
+  ]);
 });
 
 test.each([

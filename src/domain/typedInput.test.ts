@@ -24,7 +24,12 @@ test.each(["", "25:00", "7:75", "7:3", "13 am", "soon"])("%j is not a time", (te
 });
 
 test.each([true, false])("every displayed time parses back when uses24HourClock is %s", (uses24HourClock) => {
-  const { formatTime } = createFormatter({ locale: "en-US", uses24HourClock, firstWeekday: 0, weightUnit: "kg" });
+  const { formatTime } = createFormatter({
+    locale: "en-US",
+    uses24HourClock,
+    firstWeekday: 0,
+    weightUnit: "kg",
+  });
   const times = Array.from({ length: 24 * 60 }, (_, minute) => convertMinutesToTime(minute));
   expect(times.map((time) => parseTypedTime(formatTime(time)))).toEqual(times);
 });

@@ -49,7 +49,7 @@ export function writeNewDog(
     nextMilestoneTitle: null,
     flags: [],
     unansweredThreadIds: [],
- lastMessageAtByThreadId: {},
+    lastMessageAtByThreadId: {},
     upcomingSessions: [],
     generatedThrough: today,
     nextSweepAt: getNextMidnightMs(nowMs, household.timezone),

@@ -8,9 +8,13 @@ import { ShellContext } from "./ShellContext";
 import { Heading } from "./Text";
 import { useIsMotionReduced } from "./useIsMotionReduced";
 
-export type SheetProps = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode;
-/** Set to false when `children` scroll by themselves. */
- isScrollable?: boolean }>;
+export type SheetProps = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Set to false when `children` scroll by themselves. */
+  isScrollable?: boolean;
+}>;
 
 /** A floating sheet. It is open while mounted, so render it conditionally and its state resets on close. */
 export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps): ReactElement {
@@ -39,13 +43,17 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
               </Heading>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            {isScrollable ? (<ScrollView
-              keyboardShouldPersistTaps="handled"
-              className="grow-0"
-              contentContainerClassName="gap-12 px-16"
-            >
-              {children}
-            </ScrollView>) : (<View className="shrink gap-12">{children}</View>)}
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="gap-12 px-16"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="shrink gap-12">{children}</View>
+            )}
             {footer ? <View className="gap-8 px-16 pt-8">{footer}</View> : null}
           </View>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />

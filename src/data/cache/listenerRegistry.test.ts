@@ -1,7 +1,12 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createMemoryStorage } from "../../../test/unit/memoryStorage";
 import { openPersistedStore } from "../store";
-import { CONNECT_TIMEOUT_MS, createListenerRegistry, IDLE_TIMEOUT_MS, type ListenerObserver } from "./listenerRegistry";
+import {
+  CONNECT_TIMEOUT_MS,
+  createListenerRegistry,
+  IDLE_TIMEOUT_MS,
+  type ListenerObserver,
+} from "./listenerRegistry";
 import { createQuerySelector } from "./querySelector";
 
 const target = { path: "dogs/biscuit/logs" };
@@ -26,7 +31,14 @@ async function subscribeWithOneRecord() {
   const unsubscribe = registry.subscribe(subscription);
   observers[0].onRecords([{ id: "log1" }]);
   const selectResult = createQuerySelector("logs", target);
-  return { registry, subscription, observers, stopListener, unsubscribe, getResult: () => selectResult(store.getState()) };
+  return {
+    registry,
+    subscription,
+    observers,
+    stopListener,
+    unsubscribe,
+    getResult: () => selectResult(store.getState()),
+  };
 }
 
 test("two subscribers share one listener", async () => {
@@ -61,7 +73,12 @@ test("a lost connection keeps the records and reports when they were last in syn
   const disconnectedAt = Date.now();
   observers[0].onDisconnect();
   vi.advanceTimersByTime(CONNECT_TIMEOUT_MS);
-  expect(getResult()).toEqual({ records: [{ id: "log1" }], hasSynced: true, hasFailed: true, staleSince: disconnectedAt });
+  expect(getResult()).toEqual({
+    records: [{ id: "log1" }],
+    hasSynced: true,
+    hasFailed: true,
+    staleSince: disconnectedAt,
+  });
 });
 
 test("a refusal drops the cached records", async () => {

@@ -4,15 +4,27 @@ import type { CacheEntry } from "./cacheSlice";
 import { selectPersistedEntries } from "./persistedEntries";
 
 function buildEntry(overrides: Partial<CacheEntry>): CacheEntry {
-  return { target: { path: "dogs/biscuit/routineItems" }, records: [], syncedAt: 0, usedAt: 0, keepOffline: true, ...overrides };
+  return {
+    target: { path: "dogs/biscuit/routineItems" },
+    records: [],
+    syncedAt: 0,
+    usedAt: 0,
+    keepOffline: true,
+    ...overrides,
+  };
 }
 
 test("three years of daily use keep the plan and the last 22 days", () => {
   const dayEntries = Array.from({ length: 3 * 365 }, (_, day) => [
     `day${day}`,
-    buildEntry({ target: { path: "dogs/biscuit/logs", where: [["date", ">=", String(day)]] }, usedAt: day * DAY_MS }),
+    buildEntry({
+      target: { path: "dogs/biscuit/logs", where: [["date", ">=", String(day)]] },
+      usedAt: day * DAY_MS,
+    }),
   ]);
-  const keys = Object.keys(selectPersistedEntries({ plan: buildEntry({}), ...Object.fromEntries(dayEntries) }));
+  const keys = Object.keys(
+    selectPersistedEntries({ plan: buildEntry({}), ...Object.fromEntries(dayEntries) }),
+  );
   expect(keys).toHaveLength(23);
   expect(keys).toContain("plan");
 });

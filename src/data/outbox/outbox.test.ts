@@ -13,7 +13,11 @@ function buildWrite(id: string): Write {
 
 async function openOutbox(sendWrite: SendWrite, storage = createMemoryStorage(), userId = "sam") {
   const persistedStore = await openPersistedStore(userId, storage);
-  return { ...persistedStore, outbox: createOutbox(persistedStore, sendWrite), listWrites: () => persistedStore.store.getState().outbox.writes };
+  return {
+    ...persistedStore,
+    outbox: createOutbox(persistedStore, sendWrite),
+    listWrites: () => persistedStore.store.getState().outbox.writes,
+  };
 }
 
 const sendWhileOffline: SendWrite = () => new Promise(() => {});
@@ -52,7 +56,9 @@ test("a write is not dropped for failing too often", async () => {
 });
 
 test("a refused write is kept for its author and does not block the next one", async () => {
-  const { outbox, listWrites } = await openOutbox(async ({ id }) => (id === "first" ? "refused" : "accepted"));
+  const { outbox, listWrites } = await openOutbox(async ({ id }) =>
+    id === "first" ? "refused" : "accepted",
+  );
   await Promise.all([outbox.enqueue(buildWrite("first")), outbox.enqueue(buildWrite("second"))]);
   await outbox.waitUntilDrained(1_000);
   expect(listWrites()).toMatchObject([{ id: "first", isRefused: true }]);
@@ -60,7 +66,11 @@ test("a refused write is kept for its author and does not block the next one", a
 
 test("a write that cannot be saved is reported and never sent", async () => {
   const sendWrite = vi.fn();
-  const fullStorage = { ...createMemoryStorage(), setItem: (key: string) => (key.includes(":outbox:") ? Promise.reject(new Error("full")) : Promise.resolve()) };
+  const fullStorage = {
+    ...createMemoryStorage(),
+    setItem: (key: string) =>
+      key.includes(":outbox:") ? Promise.reject(new Error("full")) : Promise.resolve(),
+  };
   const { outbox } = await openOutbox(sendWrite, fullStorage);
   await expect(outbox.enqueue(buildWrite("first"))).rejects.toMatchObject({ code: "storageFailed" });
   expect(sendWrite).not.toHaveBeenCalled();

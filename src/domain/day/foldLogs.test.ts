@@ -15,11 +15,19 @@ function createContext(logId: string, authorId: string, nowMs: number, seenLogs:
 }
 
 const logsArbitrary = fc
-  .array(fc.record({ status: fc.constantFrom("done", "partial", "skipped"), nowMs: fc.nat(5) }), { minLength: 1 })
-  .map((entries) => entries.map(({ status, nowMs }, index) => createLog(meal, { status }, createContext(`log${index}`, "sam", nowMs))));
+  .array(fc.record({ status: fc.constantFrom("done", "partial", "skipped"), nowMs: fc.nat(5) }), {
+    minLength: 1,
+  })
+  .map((entries) =>
+    entries.map(({ status, nowMs }, index) =>
+      createLog(meal, { status }, createContext(`log${index}`, "sam", nowMs)),
+    ),
+  );
 
 test("the fold does not depend on the order of the logs", () => {
-  const permutations = logsArbitrary.chain((logs) => fc.tuple(fc.constant(logs), fc.shuffledSubarray(logs, { minLength: logs.length })));
+  const permutations = logsArbitrary.chain((logs) =>
+    fc.tuple(fc.constant(logs), fc.shuffledSubarray(logs, { minLength: logs.length })),
+  );
   fc.assert(
     fc.property(permutations, ([logs, shuffledLogs]) => {
       expect(foldTask(meal, shuffledLogs)).toEqual(foldTask(meal, logs));
@@ -31,7 +39,11 @@ test("the fold does not depend on the order of the logs", () => {
 test("a log outranks every log that its author had seen, whatever the clock says", () => {
   fc.assert(
     fc.property(logsArbitrary, fc.nat(10), (seenLogs, nowMs) => {
-      const correction = createLog(meal, { status: "skipped" }, createContext("correction", "priya", nowMs, seenLogs));
+      const correction = createLog(
+        meal,
+        { status: "skipped" },
+        createContext("correction", "priya", nowMs, seenLogs),
+      );
       expect(foldTask(meal, [...seenLogs, correction]).effectiveLog).toBe(correction);
     }),
     PROPERTY_OPTIONS,
@@ -55,7 +67,9 @@ test("a logged task keeps the dose that it had when it was logged", () => {
 });
 
 test("a logged task stands after the plan drops it", () => {
-  expect(foldDay([], [createLog(meal, {}, createContext("log1", "sam", 1))])).toMatchObject([{ id: meal.id, status: "done" }]);
+  expect(foldDay([], [createLog(meal, {}, createContext("log1", "sam", 1))])).toMatchObject([
+    { id: meal.id, status: "done" },
+  ]);
 });
 
 test("a dropped task disappears when its only log is undone", () => {

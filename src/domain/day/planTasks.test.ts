@@ -35,5 +35,8 @@ test("a date's placements replace its weekday's on that date only", () => {
     placementsByDate: { [MONDAY]: { settle_1: { time: "12:00", isHandPlaced: true } } },
   };
   const plan = buildPlan({ assignments: [buildAssignment()], schedule });
-  expect([MONDAY, "2027-03-08"].map((date) => planTasks(plan, date)[0].scheduledTime)).toEqual(["12:00", "18:00"]);
+  expect([MONDAY, "2027-03-08"].map((date) => planTasks(plan, date)[0].scheduledTime)).toEqual([
+    "12:00",
+    "18:00",
+  ]);
 });
