@@ -6,6 +6,9 @@ import { isCompleted, listActiveLogs, type FoldedTask } from "./foldLogs";
 import { getTaskId } from "./planTasks";
 import { isDueOn } from "./recurrence";
 
+/** `isCarriedOver` marks an earlier date's dose that is shown on Today. */
+export type DayTask = FoldedTask & { isCarriedOver?: boolean };
+
 function areIndependentLogs(first: Log, second: Log): boolean {
   return (
     first.authorId !== second.authorId &&
@@ -67,8 +70,9 @@ export function selectCarriedOverDoses(
   latestDoses: FoldedTask[],
   { joinedOn, timezone }: Pick<DogAccess, "joinedOn" | "timezone">,
   today: LocalDate,
-): FoldedTask[] {
+): DayTask[] {
   return latestDoses
     .filter(({ date }) => joinedOn !== null && date >= joinedOn && date < today)
-    .filter(({ effectiveLog }) => !effectiveLog || getLocalDate(effectiveLog.doneAt, timezone) === today);
+    .filter(({ effectiveLog }) => !effectiveLog || getLocalDate(effectiveLog.doneAt, timezone) === today)
+    .map((task) => ({ ...task, isCarriedOver: true }));
 }

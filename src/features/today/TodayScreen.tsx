@@ -1,54 +1,99 @@
-import type { ReactElement } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { useFormatter } from "@/components/FormatterContext";
-import { TASK_KINDS } from "@/components/taskKinds";
+import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
-import { createId } from "@/data/ids";
-import { useQuery } from "@/data/useQuery";
-import { saveRecord } from "@/data/writes";
+import { LoadState } from "@/components/ui/LoadState";
 import { useToday } from "@/device/clock";
-import { collections } from "@/domain/collections";
-import { createLog } from "@/domain/day/createLog";
-import { foldDay, type FoldedTask } from "@/domain/day/foldLogs";
-import { planTasks } from "@/domain/day/planTasks";
-import { queryLogs } from "@/domain/queries/day";
+import type { LocalDate } from "@/domain/dates";
 import type { Dog } from "@/domain/records/dog";
-import { getFirstName, joinDetails } from "@/domain/text";
+import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { DogTabScreen } from "../dogs/DogTabScreen";
 import { FamilyTab } from "../dogs/FamilyTab";
-import { usePlan } from "../dogs/usePlan";
-import { showErrorToast } from "../forms/useAction";
+import { ReminderPermissionPrompt } from "../reminders/ReminderPermissionPrompt";
+import { NextSessionRow } from "../sessions/NextSessionRow";
+import { parseDateParam } from "../tasks/dateParam";
+import { useCarriedOverDoses } from "../tasks/useCarriedOverDoses";
+import { useDay } from "../tasks/useDays";
+import { AddSheet } from "./AddSheet";
+import { DaySummaryCard } from "./DaySummaryCard";
+import { DayToolbar } from "./DayToolbar";
+import { EmptyDay } from "./EmptyDay";
+import { QuickEntryList } from "./QuickEntryList";
+import { TaskList } from "./TaskList";
+
+type DayTasksProps = { dog: Dog; date: LocalDate; today: LocalDate; emptyState: ReactElement };
+
+/** Holds the day's listeners, so that a new log does not render the header and toolbar again. */
+function DayTasks({ dog, date, today, emptyState }: DayTasksProps): ReactElement {
+  const day = useDay(dog, date);
+  const carriedOverDoses = useCarriedOverDoses(dog);
+  const isReady = day.status === "ready";
+  const shownDoses = date === today ? carriedOverDoses : [];
+  const isEmpty = day.tasks.length === 0 && shownDoses.length === 0;
+  return (
+    <>
+      {isReady && <DaySummaryCard dog={dog} day={day} today={today} />}
+      {day.isRestDay && (
+        <Banner
+          tone="good"
+          icon="sleep"
+          message="Rest day: no exercises, just care. Rest never costs your streak."
+        />
+      )}
+      {isReady && date < today && !isEmpty && !day.hasSyncedLogs && (
+        <Banner message="Other people's logs for this day will appear once we can connect." />
+      )}
+      <LoadState status={day.status} />
+      {isReady && <TaskList dog={dog} day={day} today={today} carriedOverDoses={shownDoses} />}
+      {isReady && isEmpty && !day.isRestDay && emptyState}
+      {day.tasks.some((task) => task.scheduledTime !== null) && <ReminderPermissionPrompt />}
+    </>
+  );
+}
 
 function DogToday({ dog }: { dog: Dog }): ReactElement {
-  const { author } = useCurrentUser();
-  const { formatDate, formatTime } = useFormatter();
+  const { userId, account } = useCurrentUser();
+  const { formatDate } = useFormatter();
   const today = useToday(dog.timezone);
-  const plan = usePlan(dog.id);
-  const logs = useQuery(queryLogs(dog.id, today), { keepOffline: true });
-
-  function logDone(task: FoldedTask): void {
-    const log = createLog(task, {}, { logId: createId(), author, nowMs: Date.now(), seenLogs: task.logs });
-    saveRecord(collections.logs(dog.id), log, `Your log of ${task.title}`).catch(showErrorToast);
-  }
+  const date = parseDateParam(useLocalSearchParams().date, today);
+  const [isAdding, setIsAdding] = useState(false);
+  const isOwner = dog.ownerId === userId;
+  const openAddSheet = (): void => setIsAdding(true);
 
   return (
-    <DogTabScreen overline={formatDate(today, "full")} title={dog.name}>
-      <Section hasBand={false}>
-        {foldDay(planTasks(plan.data, today), logs.data).map((task) => (
-          <Row
-            key={task.id}
-            icon={TASK_KINDS[task.kind].icon}
-            title={task.title}
-            subtitle={joinDetails([
-              task.scheduledTime && formatTime(task.scheduledTime),
-              task.effectiveLog && `Done by ${getFirstName(task.effectiveLog.authorName)}`,
-            ])}
-            control={<IconButton icon="check" label={`Log ${task.title}`} onPress={() => logDone(task)} />}
+    <DogTabScreen
+      overline={formatDate(date, "full")}
+      title={dog.name}
+      headerActions={
+        account.role === "trainer" && (
+          <IconButton
+            icon="home-outline"
+            label="Trainer Home"
+            onPress={() => router.dismissTo(routes.trainerHome)}
           />
-        ))}
-      </Section>
+        )
+      }
+    >
+      <DayToolbar
+        dog={dog}
+        date={date}
+        today={today}
+        onAdd={isOwner || date <= today ? openAddSheet : null}
+      />
+      <DayTasks
+        dog={dog}
+        date={date}
+        today={today}
+        emptyState={<EmptyDay isPast={date < today} isOwner={isOwner} onAdd={openAddSheet} />}
+      />
+      <NextSessionRow dog={dog} />
+      <QuickEntryList dog={dog} date={date} />
+      {/* Lets the last row scroll clear of the Undo toast. */}
+      <View className="h-32" />
+      {isAdding && <AddSheet dog={dog} date={date} today={today} onClose={() => setIsAdding(false)} />}
     </DogTabScreen>
   );
 }
