@@ -43,7 +43,7 @@ export function isInfrequentMedication({ kind, recurrence }: RoutineItem): boole
 }
 
 /** After a course has ended, its last dose stays current only until the next one would have been due. */
-function findCurrentDoseDate(medication: RoutineItem, today: LocalDate): LocalDate | null {
+export function findCurrentDoseDate(medication: RoutineItem, today: LocalDate): LocalDate | null {
   const openEndedMedication = { ...medication, endDate: null };
   for (let date = today; date >= medication.startDate; date = addDays(date, -1)) {
     if (isDueOn(openEndedMedication, date)) return isDueOn(medication, date) ? date : null;
