@@ -39,6 +39,8 @@ export type AppServices = {
   firebaseOptions: FirebaseOptions;
   /** The origin of the web build, with which invite and sign-in links start. */
   publicUrl: string;
+  /** The operator's contact address, shown on the privacy and terms pages. */
+  supportEmail?: string;
   /** Runs once, before the first request. */
   configureFirebase?: (clients: FirebaseClients) => void;
   billing?: Billing;

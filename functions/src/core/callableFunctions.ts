@@ -29,13 +29,15 @@ const sharedRequestSchema = z.object({ name: z.string(), input: z.unknown() });
 
 async function runHandler(
   handler: Handler,
-  { auth }: CallableRequest,
+  { auth, rawRequest }: CallableRequest,
   input: unknown,
   services: ServerServices,
 ): Promise<unknown> {
   const identity = auth ? { userId: auth.uid, token: auth.token } : null;
+  // Google's front end appends the last entry; a caller can forge the earlier ones.
+  const ipAddress = rawRequest.get("x-forwarded-for")?.split(",").at(-1)?.trim();
   try {
-    return await handler.handleRequest(identity, input, { services, nowMs: Date.now() });
+    return await handler.handleRequest(identity, input, { services, nowMs: Date.now(), ipAddress });
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     const { code, userMessage } = error;

@@ -4,8 +4,13 @@ import { AppError } from "@/domain/errors";
 import type { ServerServices } from "../services";
 import type { Guard, Identity } from "./guards";
 
-/** `nowMs` is read once per request, so that every record written by it agrees on the time. */
-export type RequestContext = { services: ServerServices; nowMs: number };
+export type RequestContext = {
+  services: ServerServices;
+  /** Read once per request, so that every record written by it agrees on the time. */
+  nowMs: number;
+  /** Absent when no proxy reports it. */
+  ipAddress?: string;
+};
 
 export type Handler = {
   callable: Callable;
