@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { getAuth } from "firebase-admin/auth";
+import { collections } from "@/domain/collections";
+import type { TaskKind } from "@/domain/records/task";
 import type { PlanTier } from "@/domain/records/user";
 import { setPlanTier } from "../../functions/src/accounts/setPlanTier";
 import { writeNewUser, type NewUser } from "../../functions/src/accounts/writeNewUser";
-import { commitWrites } from "../../functions/src/core/database";
+import { commitWrites, updateRecord } from "../../functions/src/core/database";
 import { initializeAdmin } from "./admin";
 
 export const TEST_PASSWORD = "good-dog-2027";
@@ -23,12 +25,16 @@ export function createTestEmail(): string {
   return `${randomUUID()}@treatpouch.test`;
 }
 
+type UserOptions = Partial<NewUser> & {
+  planTier?: PlanTier;
+  /** None by default, because an in-app reminder would make a screen depend on the time of day. */
+  reminderKinds?: TaskKind[];
+};
+
 /** Creates an Auth user with a profile and an account. */
-export async function seedUser(
-  options: Partial<NewUser> & { planTier?: PlanTier } = {},
-): Promise<SeededUser> {
+export async function seedUser(options: UserOptions = {}): Promise<SeededUser> {
   initializeAdmin();
-  const { planTier = "free", ...overrides } = options;
+  const { planTier = "free", reminderKinds = [], ...overrides } = options;
   const user: NewUser = {
     userId: randomUUID(),
     role: "family",
@@ -38,12 +44,15 @@ export async function seedUser(
     ...overrides,
   };
   await getAuth().createUser({ uid: user.userId, email: user.email, password: TEST_PASSWORD });
-  await commitWrites((writer) => writeNewUser(writer, user, Date.now()));
+  await commitWrites((writer) => {
+    writeNewUser(writer, user, Date.now());
+    updateRecord(writer, collections.profiles, user.userId, { reminderKinds });
+  });
   if (planTier !== "free") await setPlanTier(user.userId, planTier);
   return { ...user, id: user.userId, password: TEST_PASSWORD };
 }
 
 /** Creates a trainer who has Pro. */
-export function seedTrainer(options: Parameters<typeof seedUser>[0] = {}): Promise<SeededUser> {
+export function seedTrainer(options: UserOptions = {}): Promise<SeededUser> {
   return seedUser({ role: "trainer", displayName: "Dana Whitfield", planTier: "pro", ...options });
 }

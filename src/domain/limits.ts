@@ -15,6 +15,7 @@ export const LIMITS = {
   inviteLifetimeDays: 14,
   handoutBytes: 15 * 1024 * 1024,
   handoutPageCount: 200,
+  handoutProposalCount: 1_000,
   handoutUnpackedBytes: 100 * 1024 * 1024,
   voiceNoteMs: 10 * 60 * 1_000,
   freeDogCount: 1,

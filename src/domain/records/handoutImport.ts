@@ -6,6 +6,8 @@ export const importSchema = z.object({
   fileName: z.string(),
   state: z.enum(["uploaded", "parsing", "review", "done", "failed"]),
   proposalCount: countSchema,
+  /** PDF pages that gave no text, such as a scan among typed pages. */
+  textlessPageNumbers: z.array(countSchema),
   createdAt: epochMsSchema,
 });
 export type HandoutImport = WithId<z.infer<typeof importSchema>>;

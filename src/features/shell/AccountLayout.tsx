@@ -13,6 +13,7 @@ import { routes } from "@/domain/routes";
 import { CurrentUserContext } from "../account/CurrentUserContext";
 import { FinishSignUpScreen } from "../auth/FinishSignUpScreen";
 import { usePaywallRequest } from "../paywall/paywallRequest";
+import { ReminderBanner } from "../reminders/ReminderBanner";
 import { AccountEffects } from "./AccountEffects";
 import { AppStack } from "./AppStack";
 import { FormatterProvider } from "./FormatterProvider";
@@ -54,7 +55,16 @@ export function AccountLayout(): ReactElement {
   const authState = useAuthState();
   const areSheetsHidden = usePaywallRequest() !== null;
   const shell = useMemo(
-    () => ({ banner: <SyncBanner />, retryLoading: retrySync, areSheetsHidden }),
+    () => ({
+      banner: (
+        <>
+          <SyncBanner />
+          <ReminderBanner />
+        </>
+      ),
+      retryLoading: retrySync,
+      areSheetsHidden,
+    }),
     [areSheetsHidden],
   );
   if (authState.status !== "signedIn") return <Redirect href={routes.welcome} />;
