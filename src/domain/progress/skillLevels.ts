@@ -29,13 +29,15 @@ export function hasReachedAllTargets(goal: MilestoneGoal, skillLevels: SkillLeve
   return goal.targets.length > 0 && countReachedTargets(goal, skillLevels) === goal.targets.length;
 }
 
+export function createUnassessedSkill(id: string, title: string): SkillLevel {
+  return { id, title, level: 0, history: [], updatedAt: 0 };
+}
+
 /** The dog's assessed skills plus, at level 0, those that only a milestone names. Ordered by title. */
 export function listTrackedSkills(skillLevels: SkillLevel[], goals: MilestoneGoal[]): SkillLevel[] {
   const skillsById = new Map(skillLevels.map((skill) => [skill.id, skill]));
   for (const { skillId, title } of goals.flatMap((goal) => goal.targets)) {
-    if (!skillsById.has(skillId)) {
-      skillsById.set(skillId, { id: skillId, title, level: 0, history: [], updatedAt: 0 });
-    }
+    if (!skillsById.has(skillId)) skillsById.set(skillId, createUnassessedSkill(skillId, title));
   }
   return sortByTitle([...skillsById.values()]);
 }

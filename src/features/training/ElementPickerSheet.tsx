@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import { ELEMENT_TYPES } from "@/components/elementTypes";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,9 +13,14 @@ import { collections } from "@/domain/collections";
 import type { ElementType, MethodElement } from "@/domain/records/element";
 import { titleSchema } from "@/domain/records/fields";
 import { normalizeSearchText } from "@/domain/typedInput";
+import { sizes, spacing } from "@/theme/dimensions";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useAction } from "../forms/useAction";
 import { useElementSearch } from "./useElementSearch";
+
+/** The height is fixed, so that the search field does not move as the results change. */
+const LIST_STYLE = { height: 5.5 * sizes.row };
+const LIST_CONTENT_STYLE = { paddingHorizontal: spacing[16] };
 
 type ElementPickerSheetProps = PropsWithChildren<{
   title: string;
@@ -80,24 +85,33 @@ export function ElementPickerSheet({
     !matches.some((element) => normalizeSearchText(element.title) === normalizedSearchText);
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <SearchField label="Search" value={searchText} onChange={setSearchText} />
-      <LoadState status={status} />
-      <View>
-        {options.slice(0, 20).map((element) => (
+    <Sheet title={title} onClose={onClose} isScrollable={false}>
+      <View className="px-16">
+        <SearchField label="Search" value={searchText} onChange={setSearchText} />
+      </View>
+      <FlatList
+        data={options}
+        style={LIST_STYLE}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        initialNumToRender={8}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: element }) => (
           <Row
-            key={element.id}
             icon={ELEMENT_TYPES[element.type].icon}
             title={element.title}
             subtitle={types.length > 1 ? ELEMENT_TYPES[element.type].label : undefined}
             onPress={() => onPick(element)}
           />
-        ))}
-        {canAddSkill && <NewSkillRow title={searchText.trim()} onPick={onPick} />}
-      </View>
-      {status === "ready" && options.length === 0 && !canAddSkill && (
-        <EmptyState icon="magnify" message={getEmptyMessage(searchText, includesSkills)} />
-      )}
+        )}
+        ListHeaderComponent={<LoadState status={status} />}
+        ListEmptyComponent={
+          status === "ready" && !canAddSkill ? (
+            <EmptyState icon="magnify" message={getEmptyMessage(searchText, includesSkills)} />
+          ) : null
+        }
+        ListFooterComponent={canAddSkill ? <NewSkillRow title={searchText.trim()} onPick={onPick} /> : null}
+      />
       {children}
     </Sheet>
   );

@@ -1,0 +1,1 @@
+export { TailorAssignmentScreen as default } from "@/features/training/TailorAssignmentScreen";

@@ -1,0 +1,1 @@
+export { PrintPlanScreen as default } from "@/features/print/PrintPlanScreen";

@@ -1,0 +1,1 @@
+export { DogTrainingScreen as default } from "@/features/training/DogTrainingScreen";

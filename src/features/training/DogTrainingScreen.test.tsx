@@ -1,0 +1,47 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { printAsync } from "expo-print";
+import { collections } from "@/domain/collections";
+import { routes } from "@/domain/routes";
+import { buildAssignment, buildElement } from "../../../dev/seed/records";
+import { fakeBackend } from "../../../test/unit/fakeBackend";
+import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
+
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+test("assigning sends the chosen element with its schedule", async () => {
+  const { dog, userId } = signInWithDog("trainer");
+  fakeBackend.addRecord(collections.elements(userId), buildElement());
+  await renderApp(routes.dogTraining(dog.id));
+
+  await pressButton("Assign exercises");
+  fireEvent.press(await screen.findByRole("checkbox", { name: /Settle on mat/ }));
+  await pressButton("Continue with 1");
+  await pressButton("How often: more");
+  await pressButton("Add to the plan");
+
+  await waitFor(() =>
+    expect(fakeBackend.callServer).toHaveBeenCalledWith("assignElements", {
+      dogId: dog.id,
+      assignments: [expect.objectContaining({ elementId: "settle", frequencyPerDay: 2 })],
+    }),
+  );
+});
+
+test("printing hands the plan to the system's print dialog", async () => {
+  const { dog } = signInWithDog("trainer");
+  fakeBackend.addRecord(collections.assignments(dog.id), buildAssignment({ startDate: "2020-01-01" }));
+  await renderApp(routes.dogTraining(dog.id));
+
+  await pressButton("Print plan");
+  await pressButton("Print");
+
+  await waitFor(() =>
+    expect(printAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ html: expect.stringContaining("Count to three between treats.") }),
+    ),
+  );
+});

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { ErrorBanner } from "@/components/ui/Banner";
+import { Button, type ButtonProps } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { callServer } from "@/data/callServer";
+import {
+  deleteMilestoneCallable,
+  moveMilestoneCallable,
+  saveMilestoneCallable,
+  tickMilestoneCallable,
+} from "@/domain/callables/training";
+import type { Milestone } from "@/domain/records/progress";
+import { joinDetails } from "@/domain/text";
+import { formatTargets } from "@/domain/training/milestones";
+import { ConfirmSheet } from "../forms/ConfirmSheet";
+import { useAction } from "../forms/useAction";
+import { MilestoneGoalSheet } from "./MilestoneGoalSheet";
+
+const ROW_BUTTON_PROPS: Partial<ButtonProps> = { variant: "secondary", isCompact: true, className: "grow" };
+
+type MilestoneActionsSheetProps = {
+  dogId: string;
+  milestone: Milestone;
+  index: number;
+  milestoneCount: number;
+  onClose: () => void;
+};
+
+export function MilestoneActionsSheet({
+  dogId,
+  milestone,
+  index,
+  milestoneCount,
+  onClose,
+}: MilestoneActionsSheetProps): ReactElement {
+  const [nestedSheet, setNestedSheet] = useState<"edit" | "delete" | null>(null);
+  const ids = { dogId, milestoneId: milestone.id };
+  const tick = useAction(() =>
+    callServer(tickMilestoneCallable, { ...ids, isTicked: !milestone.isTicked }).then(onClose),
+  );
+  const moveUp = useAction(() => callServer(moveMilestoneCallable, { ...ids, targetIndex: index - 1 }));
+  const moveDown = useAction(() => callServer(moveMilestoneCallable, { ...ids, targetIndex: index + 1 }));
+  const isMetByLevels = milestone.metAt !== null && !milestone.isTicked;
+
+  return (
+    <Sheet title={milestone.title} onClose={onClose}>
+      <Text aria-live="polite" color="soft">
+        {joinDetails([`Milestone ${index + 1} of ${milestoneCount}`, formatTargets(milestone)])}
+      </Text>
+      <ErrorBanner message={tick.error ?? moveUp.error ?? moveDown.error} />
+      <View className="gap-8">
+        {!isMetByLevels && (
+          <Button
+            label={milestone.isTicked ? "Take back the mark" : "Mark as reached"}
+            icon={milestone.isTicked ? "undo" : "check"}
+            isBusy={tick.isRunning}
+            onPress={tick.run}
+          />
+        )}
+        <View className="flex-row flex-wrap gap-8">
+          {index > 0 && (
+            <Button
+              {...ROW_BUTTON_PROPS}
+              label="Move up"
+              icon="arrow-up"
+              isBusy={moveUp.isRunning}
+              onPress={moveUp.run}
+            />
+          )}
+          {index < milestoneCount - 1 && (
+            <Button
+              {...ROW_BUTTON_PROPS}
+              label="Move down"
+              icon="arrow-down"
+              isBusy={moveDown.isRunning}
+              onPress={moveDown.run}
+            />
+          )}
+          <Button
+            {...ROW_BUTTON_PROPS}
+            label="Edit"
+            icon="pencil-outline"
+            onPress={() => setNestedSheet("edit")}
+          />
+        </View>
+        <Button label="Delete milestone" variant="danger" onPress={() => setNestedSheet("delete")} />
+      </View>
+      {nestedSheet === "edit" && (
+        <MilestoneGoalSheet
+          goal={milestone}
+          onSave={(goal) => callServer(saveMilestoneCallable, { ...ids, goal }).then(onClose)}
+          onClose={() => setNestedSheet(null)}
+        />
+      )}
+      {nestedSheet === "delete" && (
+        <ConfirmSheet
+          title="Delete this milestone?"
+          message="Skill levels and badges stay as they are."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => callServer(deleteMilestoneCallable, ids).then(onClose)}
+          onClose={() => setNestedSheet(null)}
+        />
+      )}
+    </Sheet>
+  );
+}

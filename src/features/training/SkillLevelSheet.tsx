@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react";
+import { Button } from "@/components/ui/Button";
+import { TextField } from "@/components/ui/TextField";
+import { callServer } from "@/data/callServer";
+import {
+  levelInputSchema,
+  removeSkillLevelCallable,
+  setSkillLevelCallable,
+} from "@/domain/callables/training";
+import type { Dog } from "@/domain/records/dog";
+import type { SkillLevel } from "@/domain/records/progress";
+import { ConfirmSheet } from "../forms/ConfirmSheet";
+import { Field } from "../forms/Field";
+import { FormSheet } from "../forms/FormContainers";
+import { useAppForm } from "../forms/useAppForm";
+import { SkillHistory } from "../progress/SkillHistory";
+import { LevelField } from "./LevelField";
+
+type SkillLevelSheetProps = { dog: Dog; skill: SkillLevel; onClose: () => void };
+
+export function SkillLevelSheet({ dog, skill, onClose }: SkillLevelSheetProps): ReactElement {
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const ids = { dogId: dog.id, skillId: skill.id };
+  const form = useAppForm({
+    schema: levelInputSchema,
+    defaultValues: { level: skill.level, comment: "" },
+    onSubmit: (values) => callServer(setSkillLevelCallable, { ...ids, ...values }).then(onClose),
+  });
+  return (
+    <FormSheet title={skill.title} form={form} submitLabel="Save level" onClose={onClose}>
+      <Field form={form} name="level">
+        {(input) => <LevelField label="Level" {...input} />}
+      </Field>
+      <Field form={form} name="comment">
+        {(input) => (
+          <TextField
+            label="Comment (optional)"
+            hint="Everyone in the household can read it."
+            multiline
+            {...input}
+          />
+        )}
+      </Field>
+      {skill.history.length > 0 && (
+        <>
+          <SkillHistory skill={skill} timezone={dog.timezone} />
+          <Button
+            label="Remove this skill"
+            variant="danger"
+            isCompact
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+        </>
+      )}
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title="Remove this skill?"
+          message={`${dog.name}'s level and its history are deleted. Badges stay.`}
+          confirmLabel="Remove"
+          isDestructive
+          onConfirm={() => callServer(removeSkillLevelCallable, ids).then(onClose)}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}
