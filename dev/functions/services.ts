@@ -1,6 +1,8 @@
 import type { ServerServices } from "../../functions/src/services";
 import { getAppUrl, getFunctionsUrl, getProcessPorts } from "../ports";
+import { googleStandInConfig } from "../standIns/google/config";
 import { mailStandIn } from "../standIns/mail/mail";
+import { pushStandIn } from "../standIns/push/push";
 
 /** The emulators' addresses, without any stand-in. */
 export function createEmulatorServices(): ServerServices {
@@ -11,5 +13,10 @@ export function createEmulatorServices(): ServerServices {
 }
 
 export function createDevServices(): ServerServices {
-  return { ...createEmulatorServices(), mail: mailStandIn };
+  return {
+    ...createEmulatorServices(),
+    mail: mailStandIn,
+    pushGateway: pushStandIn,
+    googleCalendar: googleStandInConfig,
+  };
 }

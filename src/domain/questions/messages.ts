@@ -1,5 +1,7 @@
+import type { Dog } from "../records/dog";
 import type { Author } from "../records/task";
 import type { Message } from "../records/thread";
+import { getFirstName } from "../text";
 
 type MessageContext = {
   messageId: string;
@@ -35,4 +37,17 @@ export function isMessageUnread(
   readAt: number,
 ): boolean {
   return message.authorId !== readerId && message.createdAt > readAt;
+}
+
+/** The other side of a thread: the trainer for a family's message, and otherwise the rest of the household. */
+export function listMessageRecipientIds(
+  dog: Pick<Dog, "trainerId" | "memberIds">,
+  authorId: string,
+): string[] {
+  if (dog.trainerId !== null && dog.trainerId !== authorId) return [dog.trainerId];
+  return dog.memberIds.filter((memberId) => memberId !== authorId);
+}
+
+export function getAuthorLabel({ authorId, authorName }: Author, readerId: string): string {
+  return authorId === readerId ? "You" : getFirstName(authorName);
 }

@@ -14,7 +14,7 @@ const TAB_PATHS: string[] = [
 ];
 
 /** Returns the function that selects a notice's dog and opens its screen. */
-export function useOpenNotice(): (notice: Pick<Notice, "href"> & Partial<Notice>) => void {
+export function useOpenNotice(): (notice: Pick<Notice, "href" | "dogId">) => void {
   const { dogs, selectDog } = useDogSelection();
   return ({ href, dogId }) => {
     const memberDog = dogs.find((dog) => dog.id === dogId);

@@ -5,7 +5,7 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { usePagedQuery } from "@/data/usePagedQuery";
 import { queryLatestMessages } from "@/domain/queries/questions";
-import { getThreadKey, isMessageUnread } from "@/domain/questions/messages";
+import { getThreadKey, isMessageUnread, listMessageRecipientIds } from "@/domain/questions/messages";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
 import { useCurrentUser } from "../account/CurrentUserContext";
@@ -14,7 +14,9 @@ import { MessageBubble } from "./MessageBubble";
 import { MessageComposer } from "./MessageComposer";
 import { useMarkThreadRead } from "./useMarkThreadRead";
 
-const PAGE_SIZE = 10;
+/** Few enough that the newest message and the composer fit on a phone without scrolling far. */
+const FIRST_PAGE_SIZE = 5;
+const PAGE_SIZE = 20;
 
 type QuestionThreadProps = { dog: Dog; assignment: Pick<Assignment, "id" | "title"> };
 
@@ -23,13 +25,14 @@ export function QuestionThread({ dog, assignment }: QuestionThreadProps): ReactE
   const { userId } = useCurrentUser();
   const formatRecentTime = useRecentTime();
   const messages = usePagedQuery((limit) => queryLatestMessages(dog.id, assignment.id, limit), {
+    firstPageSize: FIRST_PAGE_SIZE,
     pageSize: PAGE_SIZE,
     cacheName: assignment.id,
     keepOffline: true,
   });
   const initialReadAt = useMarkThreadRead(getThreadKey(dog.id, assignment.id), messages.data);
-  const hasOtherReaders = [dog.trainerId, ...dog.memberIds].some((id) => id !== null && id !== userId);
-  if (!hasOtherReaders && messages.data.length === 0) return null;
+  const hasRecipients = listMessageRecipientIds(dog, userId).length > 0;
+  if (!hasRecipients && messages.data.length === 0) return null;
 
   return (
     <Section title="Questions">
@@ -45,7 +48,7 @@ export function QuestionThread({ dog, assignment }: QuestionThreadProps): ReactE
           isUnread={initialReadAt !== null && isMessageUnread(message, userId, initialReadAt)}
         />
       ))}
-      {hasOtherReaders ? (
+      {hasRecipients ? (
         <MessageComposer dog={dog} assignment={assignment} seenMessages={messages.data} />
       ) : (
         <Text variant="detail" color="faint">

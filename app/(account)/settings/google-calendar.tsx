@@ -1,0 +1,1 @@
+export { GoogleCalendarScreen as default } from "@/features/googleCalendar/GoogleCalendarScreen";
