@@ -1,7 +1,9 @@
 import { createOwnDogCallable } from "@/domain/callables/dogs";
 import { collections } from "@/domain/collections";
+import { getLocalDate } from "@/domain/dates";
+import { hasReachedFreeDogLimit } from "@/domain/dogProfile/dogLimit";
+import { FUTURE_BIRTH_DATE_MESSAGE } from "@/domain/dogProfile/profileForm";
 import { AppError } from "@/domain/errors";
-import { LIMITS } from "@/domain/limits";
 import { assertPro } from "@/domain/planTier";
 import { queryOwnedDogs } from "@/domain/queries/dogs";
 import { findRecord, listRecords, runTransaction, setRecord } from "../core/database";
@@ -13,21 +15,25 @@ import { buildOwnHousehold, findOwnHousehold } from "./ownHousehold";
 export const createOwnDog = defineHandler(
   createOwnDogCallable,
   requireAccount,
-  ({ dogId, profile }, caller) =>
-    runTransaction(async (transaction) => {
+  async ({ dogId, profile }, caller) => {
+    if (profile.birthDate && profile.birthDate > getLocalDate(caller.nowMs, caller.profile.timezone)) {
+      throw new AppError("invalidInput", FUTURE_BIRTH_DATE_MESSAGE);
+    }
+    await runTransaction(async (transaction) => {
       const [existingDog, ownedDogs, ownHousehold] = await Promise.all([
         findRecord(collections.dogs, dogId, transaction),
         listRecords(queryOwnedDogs(caller.userId), transaction),
         findOwnHousehold(caller.userId, transaction),
       ]);
-      if (existingDog?.ownerId === caller.userId) return null;
+      if (existingDog?.ownerId === caller.userId) return;
       if (existingDog) throw new AppError("forbidden");
-      if (ownedDogs.filter((dog) => dog.origin === "own").length >= LIMITS.freeDogCount) {
+      if (hasReachedFreeDogLimit(ownedDogs, caller.userId)) {
         assertPro(caller.account, "Adding a second dog needs Treatpouch Pro.");
       }
       const household = ownHousehold ?? buildOwnHousehold(caller.profile, caller.nowMs);
       if (!ownHousehold) setRecord(transaction, collections.households, household);
       writeNewDog(transaction, { dogId, profile, household, trainer: null }, caller.nowMs);
-      return null;
-    }),
+    });
+    return null;
+  },
 );

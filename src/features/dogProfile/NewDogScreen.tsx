@@ -1,37 +1,55 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { DateField } from "@/components/ui/DateField";
-import { TextField } from "@/components/ui/TextField";
+import { FormProvider } from "react-hook-form";
+import { z } from "zod";
+import { Banner } from "@/components/ui/Banner";
 import { callServer } from "@/data/callServer";
 import { createId } from "@/data/ids";
 import { createOwnDogCallable } from "@/domain/callables/dogs";
-import { createDogProfile, dogProfileSchema } from "@/domain/records/dog";
+import { getLocalDate } from "@/domain/dates";
+import { hasReachedFreeDogLimit } from "@/domain/dogProfile/dogLimit";
+import { EMPTY_DOG_PROFILE_FORM_VALUES } from "@/domain/dogProfile/profileForm";
 import { routes } from "@/domain/routes";
+import { createDailyItem } from "@/domain/routine/routineDefaults";
+import { useCurrentUser } from "../account/CurrentUserContext";
 import { useDogSelection } from "../dogs/useMemberDogs";
-import { Field } from "../forms/Field";
 import { FormScreen } from "../forms/FormContainers";
 import { useAppForm } from "../forms/useAppForm";
+import { saveRoutineItem } from "../routine/saveRoutineItem";
+import { DogProfileFields, useDogProfileSchema } from "./DogProfileFields";
+import { createStarterItems, StarterRoutineFields, starterItemsSchema } from "./StarterRoutineFields";
 
 export function NewDogScreen(): ReactElement {
+  const { userId, account, profile: userProfile } = useCurrentUser();
+  const { dogs, selectDog } = useDogSelection();
+  const householdTimezone = dogs.find((dog) => dog.ownerId === userId)?.timezone ?? userProfile.timezone;
   const [dogId] = useState(createId);
-  const { selectDog } = useDogSelection();
+  const [initialStarterItems] = useState(createStarterItems);
   const form = useAppForm({
-    schema: dogProfileSchema,
-    defaultValues: createDogProfile(""),
-    async onSubmit(profile) {
+    schema: z.object({
+      profile: useDogProfileSchema(userProfile.timezone),
+      starterItems: starterItemsSchema,
+    }),
+    defaultValues: { profile: EMPTY_DOG_PROFILE_FORM_VALUES, starterItems: initialStarterItems },
+    async onSubmit({ profile, starterItems }) {
       await callServer(createOwnDogCallable, { dogId, profile });
+      const startDate = getLocalDate(Date.now(), householdTimezone);
+      for (const { itemId, isSelected, ...preset } of starterItems) {
+        if (isSelected) await saveRoutineItem(dogId, createDailyItem(itemId, preset, startDate));
+      }
       selectDog(dogId);
       router.dismissTo(routes.today);
     },
   });
   return (
     <FormScreen title="Add your dog" form={form} submitLabel="Add dog">
-      <Field form={form} name="name">
-        {(input) => <TextField label="Name" {...input} />}
-      </Field>
-      <Field form={form} name="birthDate">
-        {(input) => <DateField label="Birth date" isClearable {...input} />}
-      </Field>
+      {account.planTier === "free" && hasReachedFreeDogLimit(dogs, userId) && (
+        <Banner message="The free plan covers one dog of your own. More come with Pro." />
+      )}
+      <FormProvider {...form}>
+        <DogProfileFields />
+        <StarterRoutineFields />
+      </FormProvider>
     </FormScreen>
   );
 }

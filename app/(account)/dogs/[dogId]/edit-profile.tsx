@@ -1,0 +1,1 @@
+export { EditDogScreen as default } from "@/features/dogProfile/EditDogScreen";

@@ -1,0 +1,1 @@
+export { DogProfileScreen as default } from "@/features/dogProfile/DogProfileScreen";

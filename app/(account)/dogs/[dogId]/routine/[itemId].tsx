@@ -1,0 +1,1 @@
+export { EditRoutineItemScreen as default } from "@/features/routine/EditRoutineItemScreen";

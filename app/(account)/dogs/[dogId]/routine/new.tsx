@@ -1,0 +1,1 @@
+export { NewRoutineItemScreen as default } from "@/features/routine/NewRoutineItemScreen";

@@ -1,0 +1,43 @@
+import { goBack } from "@/components/navigation";
+import { showToast } from "@/components/ui/Toast";
+import { createId } from "@/data/ids";
+import { useToday } from "@/device/clock";
+import type { Dog } from "@/domain/records/dog";
+import type { RoutineItem } from "@/domain/records/plan";
+import type { Log } from "@/domain/records/task";
+import { applyRoutineForm } from "@/domain/routine/applyRoutineForm";
+import {
+  createRoutineFormSchema,
+  createRoutineFormValues,
+  type RoutineFormValues,
+} from "@/domain/routine/routineForm";
+import { useAppForm, type AppForm } from "../forms/useAppForm";
+import { useEnsureCanEdit } from "../plan/useEnsureCanEdit";
+import { saveRoutineItem } from "./saveRoutineItem";
+
+/** A slot id has to be unique only within its item. */
+const SLOT_ID_LENGTH = 8;
+
+function createSlotId(): string {
+  return createId().slice(0, SLOT_ID_LENGTH);
+}
+
+/** A form that starts from `original`, saves the result under its id and closes the screen. */
+export function useRoutineForm(
+  dog: Dog,
+  original: RoutineItem,
+  todayLogs: Log[],
+): AppForm<RoutineFormValues> {
+  const today = useToday(dog.timezone);
+  const ensureCanEdit = useEnsureCanEdit(dog);
+  return useAppForm({
+    schema: createRoutineFormSchema(original, today),
+    defaultValues: createRoutineFormValues(original, today),
+    async onSubmit(values) {
+      await ensureCanEdit();
+      await saveRoutineItem(dog.id, applyRoutineForm(original, values, { today, todayLogs, createSlotId }));
+      showToast({ message: "Saved to the plan" });
+      goBack();
+    },
+  });
+}
