@@ -1,6 +1,9 @@
+import { findAuthUser } from "@/data/auth/authUser";
 import { callServer } from "@/data/callServer";
 import type { Billing } from "@/data/services";
+import { getLoopbackUrl } from "../ports";
 import { devBillingCallable } from "../standIns/billing/callable";
+import { ports } from "./emulators";
 
 export const billingStandIn: Billing = {
   getPlan: async () => ({
@@ -9,7 +12,7 @@ export const billingStandIn: Billing = {
     period: "month",
     terms:
       "Renews every month until you cancel. Cancel any time in Settings. This test store charges nothing.",
-    managementUrl: "",
+    managementUrl: `${getLoopbackUrl(ports.standIns)}/billing/${(await findAuthUser())?.uid}`,
   }),
   purchase: () => callServer(devBillingCallable, { action: "purchase" }),
   restore: () => callServer(devBillingCallable, { action: "restore" }),

@@ -1,20 +1,15 @@
-import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from "firebase/auth";
-import { z } from "zod";
-import { emailSchema, nameSchema } from "@/domain/records/fields";
-import { roleSchema } from "@/domain/records/user";
-import { defineDeviceValue } from "../deviceValue";
+import {
+  confirmPasswordReset,
+  createUserWithEmailAndPassword,
+  signInWithEmailAndPassword,
+  verifyPasswordResetCode,
+} from "firebase/auth";
 import { getFirebase } from "../firebase";
-import { runAuthRequest } from "./authErrors";
+import { assertLinkHasCode, runAuthRequest } from "./authErrors";
+import { findSignedInEmail } from "./authUser";
+import { pendingSignUp, type SignUpDetails } from "./pendingSignUp";
 
-export const signUpDetailsSchema = z.object({
-  role: roleSchema,
-  displayName: nameSchema,
-  email: emailSchema,
-});
-export type SignUpDetails = z.infer<typeof signUpDetailsSchema>;
-
-/** Saved before the Auth user is created, so that an interrupted sign-up finishes at the next start. */
-export const pendingSignUp = defineDeviceValue("pendingSignUp", signUpDetailsSchema);
+export type PasswordReset = { email: string; oobCode: string };
 
 export async function signUpWithPassword(details: SignUpDetails, password: string): Promise<void> {
   await pendingSignUp.write(details);
@@ -25,9 +20,15 @@ export async function signInWithPassword(email: string, password: string): Promi
   await runAuthRequest(() => signInWithEmailAndPassword(getFirebase().auth, email, password));
 }
 
-/** Returns the saved details only when they belong to the signed-in user. */
-export async function findOwnPendingSignUp(): Promise<SignUpDetails | null> {
-  const { auth } = getFirebase();
-  const [details] = await Promise.all([pendingSignUp.read(), auth.authStateReady()]);
-  return details && details.email === auth.currentUser?.email ? details : null;
+/** Checks a reset link's code without using it up. */
+export async function verifyPasswordReset(oobCode: string | undefined): Promise<PasswordReset> {
+  assertLinkHasCode(oobCode);
+  return { oobCode, email: await runAuthRequest(() => verifyPasswordResetCode(getFirebase().auth, oobCode)) };
+}
+
+/** Sets the password and signs in with it, unless someone else is signed in on this device. */
+export async function resetPassword({ email, oobCode }: PasswordReset, password: string): Promise<void> {
+  await runAuthRequest(() => confirmPasswordReset(getFirebase().auth, oobCode, password));
+  const signedInEmail = await findSignedInEmail();
+  if (signedInEmail === null || signedInEmail === email) await signInWithPassword(email, password);
 }

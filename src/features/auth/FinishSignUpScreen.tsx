@@ -6,15 +6,17 @@ import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { Heading } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { signOutAndErase } from "@/data/auth/authState";
+import { eraseIfAccountDeleted, findSignedInEmail } from "@/data/auth/authUser";
 import {
-  findOwnPendingSignUp,
+  findPendingSignUp,
   pendingSignUp,
   signUpDetailsSchema,
   type SignUpDetails,
-} from "@/data/auth/passwordAuth";
+} from "@/data/auth/pendingSignUp";
 import { callServer } from "@/data/callServer";
 import { getDeviceTimezone } from "@/device/locale";
 import { completeSignUpCallable } from "@/domain/callables/accounts";
+import type { Role } from "@/domain/records/user";
 import { Field } from "../forms/Field";
 import { RequestFallback } from "../forms/RequestFallback";
 import { useAppForm } from "../forms/useAppForm";
@@ -30,10 +32,10 @@ async function completeSignUp({ role, displayName }: Omit<SignUpDetails, "email"
   await pendingSignUp.clear();
 }
 
-function DetailsForm(): ReactElement {
+function DetailsForm({ initialRole }: { initialRole: Role }): ReactElement {
   const form = useAppForm({
     schema: signUpDetailsSchema.omit({ email: true }),
-    defaultValues: { role: "family", displayName: "" },
+    defaultValues: { role: initialRole, displayName: "" },
     onSubmit: completeSignUp,
   });
   return (
@@ -50,19 +52,27 @@ function DetailsForm(): ReactElement {
   );
 }
 
-/** Shown while a signed-in user has no account record. It asks for details only if this device saved none. */
+/** Completes the sign-up from this device's saved details, or reports that the form has to ask for them. */
+async function resumeSignUp(): Promise<{ needsDetails: boolean; role: Role }> {
+  const { role = "family", displayName } = (await findPendingSignUp(await findSignedInEmail())) ?? {};
+  if (displayName) await completeSignUp({ role, displayName });
+  else await eraseIfAccountDeleted();
+  return { needsDetails: !displayName, role };
+}
+
+/** Shown while a signed-in user has no account record. */
 export function FinishSignUpScreen(): ReactElement {
-  const request = useRequest("finishSignUp", async () => {
-    const details = await findOwnPendingSignUp();
-    if (details) await completeSignUp(details);
-    return { needsDetails: details === null };
-  });
+  const request = useRequest("finishSignUp", resumeSignUp);
   return (
     <ScreenFrame footer={<Button label="Sign out" variant="plain" onPress={signOutAndErase} />}>
       <Heading level={1} variant="display" className="pt-32">
         Setting up your account
       </Heading>
-      {request.data?.needsDetails ? <DetailsForm /> : <RequestFallback request={request} />}
+      {request.data?.needsDetails ? (
+        <DetailsForm initialRole={request.data.role} />
+      ) : (
+        <RequestFallback request={request} />
+      )}
     </ScreenFrame>
   );
 }

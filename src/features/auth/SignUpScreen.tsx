@@ -1,51 +1,90 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
 import { z } from "zod";
+import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
-import { signUpDetailsSchema, signUpWithPassword } from "@/data/auth/passwordAuth";
+import { requestAuthLink } from "@/data/auth/emailLinks";
+import { signUpWithPassword } from "@/data/auth/passwordAuth";
+import { pendingSignUp, signUpDetailsSchema } from "@/data/auth/pendingSignUp";
+import type { Role } from "@/domain/records/user";
 import { routes } from "@/domain/routes";
 import { Field } from "../forms/Field";
-import { FormScreen } from "../forms/FormContainers";
 import { useAppForm } from "../forms/useAppForm";
-import { EmailField, PasswordField } from "./credentialFields";
+import { LegalLinks } from "../legal/LegalLinks";
+import { AuthFormScreen, EmailSentBanner } from "./AuthFormScreen";
+import { EmailField, NewPasswordField, newPasswordSchema } from "./credentialFields";
 
-const signUpSchema = signUpDetailsSchema.extend({ password: z.string().min(8, "Use 8 characters or more.") });
+const ROLE_TEXTS: Record<Role, { heading: string; introduction: string }> = {
+  family: { heading: "For your dog", introduction: "One daily list for everyone who helps." },
+  trainer: {
+    heading: "For your clients",
+    introduction: "Turn your methods into plans that families follow.",
+  },
+};
 
 export function SignUpScreen(): ReactElement {
-  const { role } = useLocalSearchParams<{ role?: string }>();
+  const role = useLocalSearchParams<{ role?: string }>().role === "trainer" ? "trainer" : "family";
+  const [usesPassword, setUsesPassword] = useState(true);
+  const [sentEmail, setSentEmail] = useState<string | null>(null);
   const form = useAppForm({
-    schema: signUpSchema,
-    defaultValues: {
-      role: role === "trainer" ? "trainer" : "family",
-      displayName: "",
-      email: "",
-      password: "",
+    schema: signUpDetailsSchema.extend({ password: usesPassword ? newPasswordSchema : z.string() }),
+    defaultValues: { role, displayName: "", email: "", password: "" },
+    async onSubmit({ password, ...details }) {
+      setSentEmail(null);
+      if (usesPassword) return signUpWithPassword(details, password);
+      await pendingSignUp.write(details);
+      await requestAuthLink("signIn", details.email, { role });
+      setSentEmail(details.email);
     },
-    onSubmit: ({ password, ...details }) => signUpWithPassword(details, password),
   });
+  const linkLabel = sentEmail ? "Send it again" : "Email me a link";
   return (
-    <FormScreen
+    <AuthFormScreen
       title="Create your account"
-      backHref={routes.welcome}
+      {...ROLE_TEXTS[role]}
       form={form}
-      submitLabel="Create account"
+      submitLabel={usesPassword ? "Create account" : linkLabel}
     >
       <Field form={form} name="displayName">
-        {(input) => <TextField label="Your name" autoComplete="name" {...input} />}
-      </Field>
-      <Field form={form} name="email">
-        {(input) => <EmailField {...input} />}
-      </Field>
-      <Field form={form} name="password">
         {(input) => (
-          <PasswordField
-            autoComplete="new-password"
-            hint="8 characters or more."
-            onSubmitEditing={form.submit}
+          <TextField
+            label="Your name"
+            autoComplete="name"
+            autoCapitalize="words"
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus("email")}
             {...input}
           />
         )}
       </Field>
-    </FormScreen>
+      <Field form={form} name="email">
+        {(input) => (
+          <EmailField
+            onSubmitEditing={usesPassword ? () => form.setFocus("password") : form.submit}
+            {...input}
+          />
+        )}
+      </Field>
+      {usesPassword ? (
+        <Field form={form} name="password">
+          {(input) => <NewPasswordField onSubmitEditing={form.submit} {...input} />}
+        </Field>
+      ) : (
+        <EmailSentBanner email={sentEmail} />
+      )}
+      <Button
+        label={usesPassword ? "Email me a link instead" : "Choose a password instead"}
+        icon={usesPassword ? "email-outline" : "lock-outline"}
+        variant="secondary"
+        onPress={() => setUsesPassword(!usesPassword)}
+      />
+      <Button
+        label="I already have an account"
+        variant="plain"
+        isCompact
+        onPress={() => router.push(routes.signIn)}
+      />
+      <LegalLinks caption="By creating an account, you agree to our terms." />
+    </AuthFormScreen>
   );
 }

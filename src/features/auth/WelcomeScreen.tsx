@@ -17,7 +17,10 @@ export function WelcomeScreen(): ReactElement {
         variant="spark"
         onPress={() => router.push(routes.signUp("trainer"))}
       />
-      <Button label="Sign in" variant="plain" onPress={() => router.push(routes.signIn)} />
+      <View className="flex-row flex-wrap justify-evenly">
+        <Button label="Sign in" variant="plain" onPress={() => router.push(routes.signIn)} />
+        <Button label="I have an invite" variant="plain" onPress={() => router.push(routes.pasteInvite)} />
+      </View>
     </>
   );
   return (

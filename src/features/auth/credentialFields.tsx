@@ -1,6 +1,19 @@
 import { useState, type ReactElement } from "react";
+import { z } from "zod";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { emailSchema } from "@/domain/records/fields";
+
+const MIN_PASSWORD_LENGTH = 8;
+
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, "Enter your password."),
+});
+
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use ${MIN_PASSWORD_LENGTH} characters or more.`);
 
 type CredentialFieldProps = Omit<TextFieldProps, "label">;
 
@@ -34,6 +47,16 @@ export function PasswordField(props: CredentialFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       control={visibilityButton}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField(props: CredentialFieldProps): ReactElement {
+  return (
+    <PasswordField
+      autoComplete="new-password"
+      hint={`${MIN_PASSWORD_LENGTH} characters or more.`}
       {...props}
     />
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useEffect, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 import { goBack } from "@/components/navigation";
@@ -6,18 +5,19 @@ import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import { assertOnline } from "@/data/connectivity";
 import { getServices } from "@/data/services";
 import { AppError } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
-import { routes } from "@/domain/routes";
+import { useCapabilities } from "../account/useCapabilities";
 import { useAction } from "../forms/useAction";
+import { LegalLinks } from "../legal/LegalLinks";
 import { usePaywallRequest } from "./paywallRequest";
 import { PlanOffer } from "./PlanOffer";
 
 export function PaywallScreen(): ReactElement {
   const { billing } = getServices();
+  const capabilities = useCapabilities();
   const request = usePaywallRequest();
   const hasProRef = useRef(false);
 
@@ -68,19 +68,15 @@ export function PaywallScreen(): ReactElement {
           subtitle="Plans, sessions and the week at home for every family."
         />
         <Row icon="dog" title="Unlimited dogs of your own" subtitle="Care for and train more than one." />
-        <Row
-          icon="creation-outline"
-          title={`${LIMITS.monthlyCredits.pro} assistant credits a month`}
-          subtitle={`For handouts and session drafts. The free plan has ${LIMITS.monthlyCredits.free}.`}
-        />
+        {capabilities?.hasAssistant !== false && (
+          <Row
+            icon="creation-outline"
+            title={`${LIMITS.monthlyCredits.pro} assistant credits a month`}
+            subtitle={`For handouts and session drafts. The free plan has ${LIMITS.monthlyCredits.free}.`}
+          />
+        )}
       </View>
-      <Text variant="detail" color="faint">
-        Families and helpers never pay to follow a trainer&apos;s plan.
-      </Text>
-      <View className="flex-row justify-center">
-        <Button label="Terms" variant="plain" isCompact onPress={() => router.push(routes.terms)} />
-        <Button label="Privacy" variant="plain" isCompact onPress={() => router.push(routes.privacy)} />
-      </View>
+      <LegalLinks caption="Families and helpers never pay to follow a trainer's plan." />
     </Screen>
   );
 }

@@ -1,23 +1,20 @@
-import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/Toast";
 import { useAppFonts } from "@/components/useAppFonts";
 import { useAuthState } from "@/data/auth/authState";
+import { useCancelRemindersOnSignOut } from "../reminders/useCancelRemindersOnSignOut";
 import { AppStack } from "./AppStack";
 import { FormatterProvider } from "./FormatterProvider";
-
-void SplashScreen.preventAutoHideAsync();
+import { useHideSplashScreen } from "./useHideSplashScreen";
 
 export function RootLayout(): ReactElement | null {
+  useCancelRemindersOnSignOut();
   const areFontsReady = useAppFonts();
   const isReady = useAuthState().status !== "loading" && areFontsReady;
-
-  useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
-  }, [isReady]);
+  useHideSplashScreen(isReady);
 
   if (!isReady) return null;
   return (

@@ -1,0 +1,1 @@
+export { FirebaseLinkRedirect as default } from "@/features/auth/FirebaseLinkRedirect";

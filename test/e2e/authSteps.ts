@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+import { expect, getButton, getField, getVisibleText } from "./fixtures";
+
+export async function submitSignIn(page: Page, { email, password }: { email: string; password: string }) {
+  await getField(page, "Email").fill(email);
+  await getField(page, "Password").fill(password);
+  await getButton(page, "Sign in").click();
+}
+
+/** Fills in the address, switches the form with the button `switchLabel` and waits until the link is sent. */
+export async function requestLink(page: Page, email: string, switchLabel = "Email me a link instead") {
+  await getField(page, "Email").fill(email);
+  await getButton(page, switchLabel).click();
+  await getButton(page, "Email me a link").click();
+  await expect(getVisibleText(page, `We emailed ${email}`)).toBeVisible();
+}
+
+export function readLocalStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
