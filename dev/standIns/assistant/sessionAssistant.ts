@@ -4,6 +4,7 @@ import type { Assignment, AssignmentChanges } from "@/domain/records/plan";
 import type { DraftContent } from "@/domain/records/session";
 import { normalizeSearchText } from "@/domain/typedInput";
 import type { DraftRequest, SessionAssistant } from "../../../functions/src/drafts/sessionAssistant";
+import { runWithFaults } from "./faults";
 
 // Each sentence is about the longest skill title and the longest exercise title that it names.
 
@@ -93,5 +94,5 @@ function draftFromNotes({ dogName, notes, elements, assignments, skillLevels }: 
 
 export const sessionAssistantStandIn: SessionAssistant = {
   transcribe: async () => SAMPLE_TRANSCRIPT,
-  draftSession: async (request) => draftFromNotes(request),
+  draftSession: (request, signal) => runWithFaults(request.notes, signal, () => draftFromNotes(request)),
 };

@@ -1,6 +1,19 @@
 import { collections } from "@/domain/collections";
 import { isDraftOpen, type Draft, type TrainingSession } from "@/domain/records/session";
-import { updateRecord, type Writer } from "../core/database";
+import { findRecord, getRecord, updateRecord, type Transaction, type Writer } from "../core/database";
+import type { SessionCaller } from "../core/guards";
+
+/** Reads the caller's session again, since it can be cancelled or confirmed after the guard has passed. */
+export async function readSessionDraft(
+  transaction: Transaction,
+  { userId, session: { id } }: SessionCaller,
+): Promise<{ session: TrainingSession; draft: Draft | null }> {
+  const [session, draft] = await Promise.all([
+    getRecord(collections.sessions(userId), id, transaction),
+    findRecord(collections.drafts(userId), id, transaction),
+  ]);
+  return { session, draft };
+}
 
 export function buildEmptyDraft(
   session: TrainingSession,

@@ -1,46 +1,34 @@
-import { bookSessionCallable, cancelSessionCallable, moveSessionCallable } from "@/domain/callables/sessions";
-import { collections } from "@/domain/collections";
-import { AppError } from "@/domain/errors";
-import type { TrainingSession } from "@/domain/records/session";
-import { findRecord, runTransaction, setRecord, updateRecord } from "../core/database";
+import {
+  bookSessionCallable,
+  cancelSessionCallable,
+  moveSessionCallable,
+  recordUnbookedSessionCallable,
+} from "@/domain/callables/sessions";
+import { DEFAULT_SESSION_DURATION_MIN } from "@/domain/coaching/sessionTimes";
+import { MINUTE_MS } from "@/domain/dates";
 import { requireDogTrainer, requirePro, requireSessionAuthor, requireSessionTrainer } from "../core/guards";
 import { defineHandler } from "../core/handler";
 import { assertPlanned } from "./assertPlanned";
 import { changeSession } from "./changeSession";
-import { getClientSummary } from "./getClientSummary";
-import { notifyFamily } from "./notifyFamily";
-import { computeUpcomingSessions } from "./upcomingSessions";
+import { createSession } from "./createSession";
 
 export const bookSession = defineHandler(
   bookSessionCallable,
   requirePro(requireDogTrainer),
   async ({ sessionId, start, end }, { userId, dog, nowMs }) => {
-    const session: TrainingSession = {
-      id: sessionId,
-      dogId: dog.id,
-      dogName: dog.name,
-      start,
-      end,
-      status: "planned",
-      externalEventId: null,
-      updatedAt: nowMs,
-    };
-    const event = await runTransaction(async (transaction) => {
-      const [existingSession, summary, upcomingSessions] = await Promise.all([
-        findRecord(collections.sessions(userId), sessionId, transaction),
-        getClientSummary(transaction, userId, dog.id),
-        computeUpcomingSessions(transaction, userId, session, nowMs),
-      ]);
-      if (existingSession?.dogId === dog.id) return null;
-      if (existingSession)
-        throw new AppError("conflict", `This session is already booked for ${existingSession.dogName}.`);
-      setRecord(transaction, collections.sessions(userId), session);
-      updateRecord(transaction, collections.summaries, dog.id, { upcomingSessions });
-      return { trainerId: userId, summary, before: null, after: session };
-    });
-    if (event) await notifyFamily(event, nowMs);
+    const isCreated = await createSession(userId, dog, { id: sessionId, start, end }, nowMs);
     // After a lost response, the trainer may have corrected the time before sending the form again.
-    else await changeSession(userId, sessionId, { start, end }, nowMs);
+    if (!isCreated) await changeSession(userId, sessionId, { start, end }, nowMs);
+    return null;
+  },
+);
+
+export const recordUnbookedSession = defineHandler(
+  recordUnbookedSessionCallable,
+  requirePro(requireDogTrainer),
+  async ({ sessionId }, { userId, dog, nowMs }) => {
+    const start = nowMs - DEFAULT_SESSION_DURATION_MIN * MINUTE_MS;
+    await createSession(userId, dog, { id: sessionId, start, end: nowMs }, nowMs);
     return null;
   },
 );

@@ -26,6 +26,13 @@ export const bookSessionCallable = defineCallable({
   output: z.null(),
 });
 
+/** Stores a session that has just ended without a booking, so that it can be written up. An existing one is kept. */
+export const recordUnbookedSessionCallable = defineCallable({
+  name: "recordUnbookedSession",
+  input: z.object({ sessionId: idSchema, dogId: idSchema }),
+  output: z.null(),
+});
+
 export const moveSessionCallable = defineCallable({
   name: "moveSession",
   input: sessionTimesSchema,

@@ -17,7 +17,7 @@ export type TrainingSession = WithId<z.infer<typeof sessionSchema>>;
 /** The document id is the session's id. */
 export const sessionNotesSchema = z.object({ text: bodySchema, updatedAt: epochMsSchema });
 
-const MAX_DRAFT_ITEM_COUNT = 50;
+export const MAX_DRAFT_ITEM_COUNT = 50;
 
 export const draftContentSchema = z.object({
   assessments: z

@@ -36,7 +36,7 @@ export function InboxCards({ summaries }: { summaries: Summary[] }): ReactElemen
       <CountCard
         count={drafts.length}
         label={onlyDraft ? "Draft to confirm" : "Drafts to confirm"}
-        href={onlyDraft ? routes.sessionDraft(onlyDraft.id) : DRAFTS_PATH}
+        href={onlyDraft ? routes.sessionNotes(onlyDraft.id) : DRAFTS_PATH}
       />
     </View>
   );

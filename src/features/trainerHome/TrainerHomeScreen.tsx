@@ -10,8 +10,9 @@ import { routes } from "@/domain/routes";
 import { getFirstName } from "@/domain/text";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useMemberDogs } from "../dogs/useMemberDogs";
+import { MethodologySection } from "../methodology/MethodologySection";
 import { SessionRow } from "../sessions/SessionRow";
-import { useSessionsBetween } from "../sessions/useSessionsBetween";
+import { useTodaysSessions } from "../sessions/useSessionsBetween";
 import { MainScreen } from "../shell/MainScreen";
 import { ClientsSection } from "./ClientsSection";
 import { InboxCards } from "./InboxCards";
@@ -37,7 +38,7 @@ function TrainerHome(): ReactElement {
   const { formatDate } = useFormatter();
   const today = useToday(profile.timezone);
   const { data: summaries } = useClientSummaries();
-  const sessions = useSessionsBetween(today, today, { keepOffline: true, cacheName: "today" });
+  const sessions = useTodaysSessions();
   return (
     <MainScreen overline={formatDate(today, "full")} title={`Hello, ${getFirstName(profile.displayName)}`}>
       {summaries.length > 0 && (
@@ -57,6 +58,7 @@ function TrainerHome(): ReactElement {
         </>
       )}
       <ClientsSection />
+      <MethodologySection />
       <OwnDogsSection />
     </MainScreen>
   );

@@ -1,0 +1,1 @@
+export { RecapsScreen as default } from "@/features/sessions/RecapsScreen";

@@ -1,0 +1,1 @@
+export { WriteUpScreen as default } from "@/features/drafts/WriteUpScreen";

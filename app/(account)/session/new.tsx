@@ -1,0 +1,1 @@
+export { BookSessionScreen as default } from "@/features/sessions/BookSessionScreen";

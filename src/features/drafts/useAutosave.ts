@@ -1,0 +1,42 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
+import { showErrorToast } from "../forms/useAction";
+
+const SAVE_INTERVAL_MS = 1_500;
+
+export type Autosave<Value> = { value: Value; setValue: (value: Value) => void; flush: () => void };
+
+/**
+ * An editable copy of `storedValue`. Changes are saved at most once per interval, and at once when the
+ * component unmounts or the app leaves the foreground.
+ */
+export function useAutosave<Value>(
+  storedValue: Value,
+  save: (value: Value) => Promise<void>,
+): Autosave<Value> {
+  const [editedValue, setEditedValue] = useState<Value | null>(null);
+  const pendingSaveRef = useRef<(() => Promise<void>) | null>(null);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const flush = useCallback(() => {
+    clearTimeout(timerRef.current);
+    pendingSaveRef.current?.().catch(showErrorToast);
+    pendingSaveRef.current = null;
+  }, []);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", flush);
+    return () => {
+      subscription.remove();
+      flush();
+    };
+  }, [flush]);
+
+  function setValue(value: Value): void {
+    setEditedValue(value);
+    if (!pendingSaveRef.current) timerRef.current = setTimeout(flush, SAVE_INTERVAL_MS);
+    pendingSaveRef.current = () => save(value);
+  }
+
+  return { value: editedValue ?? storedValue, setValue, flush };
+}

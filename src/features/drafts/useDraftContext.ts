@@ -1,0 +1,34 @@
+import { useDocuments, useQuery } from "@/data/useQuery";
+import { useNowMs, useToday } from "@/device/clock";
+import { listNamedElementIds, type DraftContext } from "@/domain/coaching/resolveDraft";
+import { collections } from "@/domain/collections";
+import { combineStatuses, type LoadStatus } from "@/domain/loadStatus";
+import type { SkillLevel, Summary } from "@/domain/records/progress";
+import type { DraftContent } from "@/domain/records/session";
+import { useCurrentUser } from "../account/CurrentUserContext";
+
+export type ReviewContext = DraftContext & {
+  skillLevels: SkillLevel[];
+  status: LoadStatus;
+  /** The named elements that are absent from `elements` only because they have not loaded. */
+  loadingElementIds: string[];
+};
+
+/** Reads the dog's current plan and levels, and only those elements that `content` names. */
+export function useDraftContext(summary: Summary, content: DraftContent): ReviewContext {
+  const { userId } = useCurrentUser();
+  const assignments = useQuery({ collection: collections.assignments(summary.id) });
+  const skillLevels = useQuery({ collection: collections.skillLevels(summary.id) });
+  const elementIds = listNamedElementIds(content);
+  const elements = useDocuments(elementIds.map((id) => ({ collection: collections.elements(userId), id })));
+  return {
+    authorId: userId,
+    today: useToday(summary.timezone),
+    nowMs: useNowMs(),
+    elements: elements.flatMap(({ data }) => data ?? []),
+    assignments: assignments.data,
+    skillLevels: skillLevels.data,
+    status: combineStatuses(assignments, skillLevels),
+    loadingElementIds: elementIds.filter((_, index) => elements[index]?.status !== "ready"),
+  };
+}
