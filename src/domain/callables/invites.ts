@@ -9,6 +9,7 @@ const MAX_MERGE_COUNT = 100;
 /** Any short text passes, so that a truncated link is reported as an unknown invite. */
 const tokenSchema = z.string().min(1).max(200);
 const inviteReferenceSchema = z.object({ householdId: idSchema, inviteId: idSchema });
+export type InviteReference = z.infer<typeof inviteReferenceSchema>;
 const linkSchema = z.object({ url: z.string() });
 
 /**
@@ -24,10 +25,20 @@ export const createInviteCallable = defineCallable({
   output: linkSchema,
 });
 
+const inviteLinkSchema = linkSchema.extend({
+  /** The sentence that accompanies a shared link. */
+  headline: z.string(),
+  label: z.string(),
+  expiresAt: epochMsSchema,
+  contactEmail: z.string().nullable(),
+});
+export type InviteLink = z.infer<typeof inviteLinkSchema>;
+
+/** Returns null once the invite is used or cancelled. */
 export const getInviteLinkCallable = defineCallable({
   name: "getInviteLink",
   input: inviteReferenceSchema,
-  output: linkSchema,
+  output: inviteLinkSchema.nullable(),
 });
 
 /** Returns null when the household has no unexpired client invite. */

@@ -1,0 +1,1 @@
+export { CalendarLinkScreen as default } from "@/features/calendarLink/CalendarLinkScreen";

@@ -1,0 +1,1 @@
+export { AddClientDogScreen as default } from "@/features/clients/AddClientDogScreen";

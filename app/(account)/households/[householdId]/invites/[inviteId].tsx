@@ -1,0 +1,1 @@
+export { ShareInviteScreen as default } from "@/features/invites/ShareInviteScreen";

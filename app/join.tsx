@@ -1,0 +1,1 @@
+export { PasteInviteScreen as default } from "@/features/invites/PasteInviteScreen";
