@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test, vi } from "vitest";
 import {
   completeSignUpCallable,
   deleteAccountCallable,
@@ -24,6 +24,9 @@ import { deleteAccount, recordAccountDeletion } from "../../functions/src/accoun
 import { findRecord, getRecord, listRecords } from "../../functions/src/core/database";
 import { seedActiveClient } from "../support/activeClient";
 import { callAs, fetchTokens, runHandlerAs } from "../support/server";
+
+// `expect.poll` cannot be used in a hook.
+const POLL_OPTIONS = { timeout: 60_000, interval: 100 };
 
 const DOCUMENTS_URL = `${getLoopbackUrl(PORTS.test.firestore)}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
@@ -61,17 +64,16 @@ async function seedClientWithServerRecords() {
     start,
     end: start + 60 * MINUTE_MS,
   });
-  await expect
-    .poll(async () =>
-      (await listRecords({ collection: collections.notices(trainer.id) })).map(({ kind }) => kind),
-    )
-    .toEqual(expect.arrayContaining(["flag", "message"]));
+  await vi.waitFor(async () => {
+    const notices = await listRecords({ collection: collections.notices(trainer.id) });
+    expect(notices.map(({ kind }) => kind)).toEqual(expect.arrayContaining(["flag", "message"]));
+  }, POLL_OPTIONS);
   return client;
 }
 
 async function deleteAndWait(user: SeededUser) {
   await callAs(user, deleteAccountCallable, {});
-  await expect.poll(() => findRecord(accountDeletions, user.id)).toBeNull();
+  await vi.waitUntil(async () => !(await findRecord(accountDeletions, user.id)), POLL_OPTIONS);
 }
 
 /** Registers a hook that deletes the account of `role`. The returned object is filled in by that hook. */

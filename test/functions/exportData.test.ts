@@ -103,11 +103,13 @@ test("a cursor that names someone else's dog returns nothing of it", async () =>
 test("a large methodology arrives complete, in pages of bounded size", async () => {
   const trainer = await seedTrainer();
   const elementIds = Array.from({ length: 600 }, (_, index) => `element${1000 + index}`);
-  await commitWrites((writer) =>
-    elementIds.forEach((id) =>
-      setRecord(writer, collections.elements(trainer.id), buildElement({ id, body: "x".repeat(6_600) })),
-    ),
-  );
+  const elements = elementIds.map((id) => buildElement({ id, body: "x".repeat(8_000) }));
+  // The emulator rejects a commit above 4 MB.
+  for (const batch of [elements.slice(0, 300), elements.slice(300)]) {
+    await commitWrites((writer) =>
+      batch.forEach((element) => setRecord(writer, collections.elements(trainer.id), element)),
+    );
+  }
 
   const pages = await downloadPages(trainer);
 

@@ -14,15 +14,20 @@ export async function findSignedInEmail(): Promise<string | null> {
   return (await findAuthUser())?.email ?? null;
 }
 
-/** Erases this device's copy of an account that was deleted elsewhere. The SDK signs such a user out itself. */
-export function eraseIfAccountDeleted(): Promise<void> {
+/**
+ * Erases the store of an account that was deleted on another device, and resolves to true if it did.
+ * The SDK signs such a user out by itself.
+ */
+export function eraseIfAccountDeleted(): Promise<boolean> {
   const accountData = findAccountData();
   return runAuthRequest(async () => {
     try {
       await (await findAuthUser())?.reload();
+      return false;
     } catch (error) {
       if (!hasAuthErrorCode(error, "auth/user-token-expired")) throw error;
       await accountData?.erase();
+      return true;
     }
   });
 }

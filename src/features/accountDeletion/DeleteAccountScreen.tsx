@@ -4,12 +4,12 @@ import { Button } from "@/components/ui/Button";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { signOutAndErase } from "@/data/auth/authState";
 import { findSignedInEmail } from "@/data/auth/authUser";
 import { callServer } from "@/data/callServer";
 import { deleteAccountCallable } from "@/domain/callables/accounts";
 import { hasErrorCode } from "@/domain/errors";
 import { routes } from "@/domain/routes";
+import { signOutOfDevice } from "../account/signOutOfDevice";
 import { EmailSentBanner } from "../auth/AuthFormScreen";
 import { useAction } from "../forms/useAction";
 import { useRequest } from "../forms/useRequest";
@@ -38,7 +38,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   async function deleteAccount(): Promise<void> {
     await callServer(deleteAccountCallable, {});
-    await signOutAndErase();
+    await signOutOfDevice();
     setStep("deleted");
   }
 

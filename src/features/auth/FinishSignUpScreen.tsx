@@ -5,7 +5,6 @@ import { Choice } from "@/components/ui/Choice";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { Heading } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
-import { signOutAndErase } from "@/data/auth/authState";
 import { eraseIfAccountDeleted, findSignedInEmail } from "@/data/auth/authUser";
 import {
   findPendingSignUp,
@@ -17,6 +16,7 @@ import { callServer } from "@/data/callServer";
 import { getDeviceTimezone } from "@/device/locale";
 import { completeSignUpCallable } from "@/domain/callables/accounts";
 import type { Role } from "@/domain/records/user";
+import { eraseDeviceLeftovers, signOutOfDevice } from "../account/signOutOfDevice";
 import { Field } from "../forms/Field";
 import { RequestFallback } from "../forms/RequestFallback";
 import { useAppForm } from "../forms/useAppForm";
@@ -56,7 +56,7 @@ function DetailsForm({ initialRole }: { initialRole: Role }): ReactElement {
 async function resumeSignUp(): Promise<{ needsDetails: boolean; role: Role }> {
   const { role = "family", displayName } = (await findPendingSignUp(await findSignedInEmail())) ?? {};
   if (displayName) await completeSignUp({ role, displayName });
-  else await eraseIfAccountDeleted();
+  else if (await eraseIfAccountDeleted()) await eraseDeviceLeftovers();
   return { needsDetails: !displayName, role };
 }
 
@@ -64,7 +64,7 @@ async function resumeSignUp(): Promise<{ needsDetails: boolean; role: Role }> {
 export function FinishSignUpScreen(): ReactElement {
   const request = useRequest("finishSignUp", resumeSignUp);
   return (
-    <ScreenFrame footer={<Button label="Sign out" variant="plain" onPress={signOutAndErase} />}>
+    <ScreenFrame footer={<Button label="Sign out" variant="plain" onPress={signOutOfDevice} />}>
       <Heading level={1} variant="display" className="pt-32">
         Setting up your account
       </Heading>

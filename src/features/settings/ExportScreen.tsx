@@ -7,16 +7,15 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Heading, Text } from "@/components/ui/Text";
 import { callServer } from "@/data/callServer";
-import { writeJsonFile } from "@/device/jsonFile";
+import { shareExportFile, writeExportFile } from "@/device/exportFile";
 import { exportDataCallable, type ExportCursor, type ExportPage } from "@/domain/callables/accounts";
 import { AppError } from "@/domain/errors";
 import { useAction } from "../forms/useAction";
 
-const FILE_NAME = "treatpouch-export.json";
-
 /** An error thrown by `onProgress` stops the download. */
 async function* downloadExport(onProgress: (completedFraction: number) => void): AsyncIterable<string> {
   let cursor: ExportCursor | null = null;
+  onProgress(0);
   do {
     const page: ExportPage = await callServer(exportDataCallable, { cursor });
     onProgress(page.completedFraction);
@@ -27,7 +26,7 @@ async function* downloadExport(onProgress: (completedFraction: number) => void):
 
 export function ExportScreen(): ReactElement {
   const [completedFraction, setCompletedFraction] = useState(0);
-  const [file, setFile] = useState<{ save: () => Promise<void> } | null>(null);
+  const [isFileReady, setIsFileReady] = useState(false);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -43,18 +42,16 @@ export function ExportScreen(): ReactElement {
   }
 
   const dataExport = useAction(async () => {
-    if (file) return file.save();
-    setCompletedFraction(0);
-    const save = await writeJsonFile(FILE_NAME, downloadExport(reportProgress));
-    setFile({ save });
-    await save();
+    if (!isFileReady) await writeExportFile(downloadExport(reportProgress));
+    setIsFileReady(true);
+    await shareExportFile();
   });
 
   const footer = (
     <>
       <ErrorBanner message={dataExport.error} />
-      {file && <Banner tone="good" message="Your file is ready." />}
-      {dataExport.isRunning && !file && (
+      {isFileReady && <Banner tone="good" message="Your file is ready." />}
+      {dataExport.isRunning && !isFileReady && (
         <>
           <Text variant="detail" color="soft">
             Gathering your data. Keep this screen open.
@@ -63,7 +60,7 @@ export function ExportScreen(): ReactElement {
         </>
       )}
       <Button
-        label={file ? "Save the file again" : "Export my data"}
+        label={isFileReady ? "Save the file again" : "Export my data"}
         isBusy={dataExport.isRunning}
         onPress={dataExport.run}
       />

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { signOutAndErase } from "@/data/auth/authState";
 import { useRefusedWrites, useUnsentCount } from "@/data/syncState";
 import { formatCount } from "@/domain/text";
+import { signOutOfDevice } from "../account/signOutOfDevice";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { useAction } from "../forms/useAction";
 
@@ -11,7 +11,7 @@ import { useAction } from "../forms/useAction";
 export function SignOutButton(): ReactElement {
   const unsavedCount = useUnsentCount() + useRefusedWrites().length;
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOut = useAction(signOutAndErase);
+  const signOut = useAction(signOutOfDevice);
   if (isConfirming && unsavedCount === 0) setIsConfirming(false);
   return (
     <>
@@ -29,7 +29,7 @@ export function SignOutButton(): ReactElement {
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
           isDestructive
-          onConfirm={signOutAndErase}
+          onConfirm={signOutOfDevice}
           onClose={() => setIsConfirming(false)}
         />
       )}
