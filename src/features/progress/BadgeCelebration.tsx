@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
@@ -8,6 +7,7 @@ import { useLocalValue } from "@/data/useLocalValue";
 import { playSuccessHaptic } from "@/device/haptics";
 import type { BadgeCode, Summary } from "@/domain/records/progress";
 import { durationsMs } from "@/theme/dimensions";
+import { useIsScreenVisible } from "../shell/useIsScreenVisible";
 import { BADGES } from "./badges";
 
 const VISIBLE_MS = 4_000;
@@ -65,7 +65,7 @@ function CelebrationLayer({ code, onShown, onFinished }: CelebrationLayerProps):
  * child of the summary card: no control is covered and no row moves.
  */
 export function BadgeCelebration({ summary }: { summary: Summary }): ReactElement | null {
-  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
   const [seenCodes, setSeenCodes] = useLocalValue<BadgeCode[]>(`seenBadgeCodes:${summary.id}`);
   const [activeCode, setActiveCode] = useState<BadgeCode | null>(null);
 
@@ -77,7 +77,7 @@ export function BadgeCelebration({ summary }: { summary: Summary }): ReactElemen
   if (!seenCodes) return null;
   if (activeCode === null) {
     const unseenCode = summary.badgeCodes.find((code) => !seenCodes.includes(code));
-    if (unseenCode && isFocused) setActiveCode(unseenCode);
+    if (unseenCode && isScreenVisible) setActiveCode(unseenCode);
     return null;
   }
   return (

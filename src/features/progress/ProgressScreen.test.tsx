@@ -18,6 +18,7 @@ function storeBadgeCodes(dog: Dog, badgeCodes: BadgeCode[]) {
     nextMilestoneTitle: null,
     flags: [],
     unansweredThreadIds: [],
+    lastMessageAtByThreadId: {},
     upcomingSessions: [],
     generatedThrough: today,
     nextSweepAt: null,

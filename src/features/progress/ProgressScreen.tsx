@@ -79,7 +79,7 @@ function DogProgress({ dog }: { dog: Dog }): ReactElement {
   const hasRecapsLink = useQuery(isOwner ? queryAnyRecap(dog.id) : null).data.length > 0;
   return (
     <DogTabScreen overline={dog.name} title="Progress">
-      {summary.data && <StreakCard summary={summary.data} />}
+      {summary.data && <StreakCard dog={dog} summary={summary.data} />}
       <LoadState status={status} />
       {status === "ready" && <SkillsSection dog={dog} skills={skills} />}
       {status === "ready" && milestones.length > 0 && (

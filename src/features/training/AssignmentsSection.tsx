@@ -8,7 +8,6 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
 import { useToday } from "@/device/clock";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
@@ -22,6 +21,7 @@ import {
 import { formatSchedule } from "@/domain/training/formatSchedule";
 import { sortByTitle } from "@/domain/training/sortByTitle";
 import { ApplyProgramSheet } from "../programs/ApplyProgramSheet";
+import { RowNote } from "../tasks/RowNote";
 import { AssignmentActionsSheet } from "./AssignmentActionsSheet";
 import { ShortPlanNote } from "./ShortPlanNote";
 import { trainingRoutes } from "./trainingRoutes";
@@ -52,9 +52,7 @@ function AssignmentRow({ assignment, state, hasOpenQuestion, onPress }: Assignme
       onPress={onPress}
     >
       {hasOpenQuestion && (
-        <Text variant="label" color="caution">
-          Question to answer
-        </Text>
+        <RowNote icon="message-question-outline" color="caution" text="Question to answer" />
       )}
     </Row>
   );

@@ -1,11 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { goBack } from "@/components/navigation";
 import { DateField } from "@/components/ui/DateField";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { LoadState } from "@/components/ui/LoadState";
-import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Stepper } from "@/components/ui/Stepper";
 import { Heading } from "@/components/ui/Text";
@@ -17,12 +13,12 @@ import { assignmentScheduleSchema, assignmentSchema, type Assignment } from "@/d
 import { routes } from "@/domain/routes";
 import { clampStepIndex, END_BEFORE_START_MESSAGE } from "@/domain/training/assignments";
 import { DogRoute } from "../dogs/DogRoute";
+import { AssignmentRoute } from "../exercise/AssignmentRoute";
 import { Field } from "../forms/Field";
 import { FormScreen } from "../forms/FormContainers";
 import { useAppForm } from "../forms/useAppForm";
 import { StepsField } from "../methodology/StepsField";
 import { AssignmentScheduleFields } from "./AssignmentScheduleFields";
-import { useAssignments } from "./useAssignments";
 
 const TITLE = "Tailor";
 
@@ -80,23 +76,14 @@ function TailorForm({ dog, assignment }: { dog: Dog; assignment: Assignment }): 
   );
 }
 
-function AssignmentLoader({ dog }: { dog: Dog }): ReactElement {
-  const { assignmentId } = useLocalSearchParams<{ assignmentId: string }>();
-  const { data: assignments, status } = useAssignments(dog.id);
-  const assignment = assignments.find(({ id }) => id === assignmentId);
-  if (assignment) return <TailorForm dog={dog} assignment={assignment} />;
-  return (
-    <Screen title={TITLE} backHref={routes.dogTraining(dog.id)}>
-      <LoadState status={status} />
-      {status === "ready" && <EmptyState icon="paw" message={`This is no longer in ${dog.name}'s plan.`} />}
-    </Screen>
-  );
-}
-
 export function TailorAssignmentScreen(): ReactElement {
   return (
     <DogRoute title={TITLE} access="coach">
-      {(dog) => <AssignmentLoader dog={dog} />}
+      {(dog) => (
+        <AssignmentRoute dogId={dog.id} title={TITLE}>
+          {(assignment) => <TailorForm dog={dog} assignment={assignment} />}
+        </AssignmentRoute>
+      )}
     </DogRoute>
   );
 }

@@ -22,7 +22,11 @@ const MAX_NAMED_DOG_COUNT = 8;
 function describeCopies(copies: AssignedCopy[]): string {
   if (copies.length === 0) return "No dog is using this yet.";
   const names = copies.filter((copy) => copy.isOutdated).map((copy) => copy.dogName);
-  if (names.length === 0) return "Every dog using this is up to date.";
+  if (names.length === 0) {
+    return copies.some((copy) => copy.hasCustomSteps)
+      ? "Apart from tailored steps, every dog using this is up to date."
+      : "Every dog using this is up to date.";
+  }
   const unnamedCount = names.length - MAX_NAMED_DOG_COUNT;
   const nameList = names.slice(0, MAX_NAMED_DOG_COUNT).join(", ");
   return `The latest text goes to ${nameList}${unnamedCount > 0 ? ` and ${unnamedCount} more` : ""}. Schedules and notes stay as they are.`;
