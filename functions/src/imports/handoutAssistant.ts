@@ -3,10 +3,9 @@ export type HandoutBlock =
   | { type: "paragraph"; text: string }
   | { type: "list"; isOrdered: boolean; items: string[] };
 
+export type Handout = { fileName: string; blocks: HandoutBlock[] };
+
 export type HandoutAssistant = {
   /** Resolves to an array of `elementContentSchema` values. */
-  proposeElements: (
-    handout: { fileName: string; blocks: HandoutBlock[] },
-    signal: AbortSignal,
-  ) => Promise<unknown>;
+  proposeElements: (handout: Handout, signal: AbortSignal) => Promise<unknown>;
 };

@@ -12,6 +12,14 @@ export function queryElementsOfType(userId: string, type: string, limit: number)
   return { ...queryRecentElements(userId, limit), where: [["type", "==", type]] };
 }
 
+/** The elements that link to `targetId` with `relation`. */
+export function queryLinkSources(userId: string, relation: string, targetId: string): QueryOf<MethodElement> {
+  return {
+    collection: collections.elements(userId),
+    where: [["links", "array-contains", { relation, targetId }]],
+  };
+}
+
 export function queryImportsInReview(userId: string): QueryOf<HandoutImport> {
   return { collection: collections.imports(userId), where: [["state", "==", "review"]] };
 }

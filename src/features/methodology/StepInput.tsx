@@ -12,8 +12,14 @@ type StepInputProps = {
   isReadOnly: boolean;
   autoFocus: boolean;
   onChange: (text: string) => void;
+  /** Called instead of `onChange` when a line break is typed or pasted. */
+  onSplit: (text: string) => void;
   onRemove?: () => void;
 };
+
+function countLines(text: string): number {
+  return text.split("\n").length;
+}
 
 /** Owns its text, because the sortable grid delivers new props one render late, which would move the cursor. */
 export function StepInput({
@@ -22,6 +28,7 @@ export function StepInput({
   isReadOnly,
   autoFocus,
   onChange,
+  onSplit,
   onRemove,
 }: StepInputProps): ReactElement {
   const [text, setText] = useState(initialText);
@@ -37,6 +44,7 @@ export function StepInput({
       value={text}
       error={noteSchema.safeParse(text).error?.issues[0]?.message}
       onChange={(nextText) => {
+        if (countLines(nextText) > countLines(text)) return onSplit(nextText);
         setText(nextText);
         onChange(nextText);
       }}

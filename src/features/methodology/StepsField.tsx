@@ -51,9 +51,7 @@ export function StepsField({
     changeDrafts(drafts.flatMap((draft) => (draft.id === id ? replacements : draft)));
   }
 
-  /** A line break, typed or pasted, ends the step. */
-  function changeText(id: string, text: string): void {
-    if (!/[\r\n]/.test(text)) return replaceDraft(id, [{ id, text }]);
+  function splitDraft(id: string, text: string): void {
     const steps = splitSteps(text);
     const replacements = (steps.length > 1 ? steps : [...steps, ""]).map(createDraft);
     setAutoFocusId(replacements.at(-1)?.id);
@@ -80,7 +78,8 @@ export function StepsField({
             initialText={text}
             isReadOnly={isPlaceholder}
             autoFocus={id === autoFocusId}
-            onChange={(nextText) => changeText(id, nextText)}
+            onChange={(nextText) => replaceDraft(id, [{ id, text: nextText }])}
+            onSplit={(nextText) => splitDraft(id, nextText)}
             onRemove={hasSeveralSteps ? () => replaceDraft(id, []) : undefined}
           />
         </View>

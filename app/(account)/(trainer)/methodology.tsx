@@ -1,0 +1,1 @@
+export { MethodologyTabScreen as default } from "@/features/methodology/MethodologyScreens";

@@ -1,0 +1,1 @@
+export { EditElementScreen as default } from "@/features/methodology/EditElementScreen";

@@ -1,0 +1,1 @@
+export { ElementScreen as default } from "@/features/methodology/ElementScreen";

@@ -1,0 +1,1 @@
+export { NewElementScreen as default } from "@/features/methodology/NewElementScreen";

@@ -1,0 +1,1 @@
+export { EditProposalScreen as default } from "@/features/handoutImport/EditProposalScreen";

@@ -1,0 +1,104 @@
+import { LIMITS } from "@/domain/limits";
+import { findLabelKind, parseInlineLabel } from "./labels";
+import { isIndentedUnder, type Paragraph } from "./line";
+import { findParagraphsInsideLists } from "./listSpans";
+import { countWords, hasContactDetails, hasTitlePrefix, isTitleShaped } from "./textShape";
+
+/** Headings that are inferred from their text rank below the six levels that a file can declare. */
+export const INFERRED_LEVELS = { uppercase: 7, prefixed: 8, emphasized: 8, plain: 9 };
+
+const MAX_PUNCTUATED_TITLE_WORD_COUNT = 5;
+/** The number of paragraphs that can separate a numbered title from its own list. */
+const TITLE_LOOKAHEAD_COUNT = 12;
+const LEAD_IN_PATTERN = /\b(?:this|these|follow(?:s|ing)|here|you|includes?|are|is|like|as|then|now|for)\b/i;
+
+function isUppercase(text: string): boolean {
+  return /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
+}
+
+/** A lead paragraph or a callout can have a heading's font size. */
+function isSentence({ text, marker }: Paragraph): boolean {
+  const isLong = countWords(text) > MAX_PUNCTUATED_TITLE_WORD_COUNT;
+  return text.length > LIMITS.titleLength || (text.endsWith(".") && (isLong || marker !== null));
+}
+
+function hasOwnList(title: Paragraph, following: Paragraph[]): boolean {
+  const isProminent = title.isEmphasized || isUppercase(title.text);
+  const [first, second] = following.filter(
+    ({ marker }) => marker && (isProminent || marker.ordinal !== null),
+  );
+  if (first?.marker?.style === "bullet") return true;
+  return first?.marker?.ordinal === 1 && second?.marker?.ordinal === 2;
+}
+
+/** Finds "1. Sit" and "2. Down" where they number exercises, each with its own list, rather than steps. */
+function findNumberedTitles(paragraphs: Paragraph[]): Set<Paragraph> {
+  const titles = new Set<Paragraph>();
+  for (const [index, paragraph] of paragraphs.entries()) {
+    const { marker, text } = paragraph;
+    if (marker?.ordinal !== titles.size + 1 || marker.style === "step" || !isTitleShaped(text)) continue;
+    if (hasOwnList(paragraph, paragraphs.slice(index + 1, index + 1 + TITLE_LOOKAHEAD_COUNT)))
+      titles.add(paragraph);
+  }
+  return titles.size > 1 ? titles : new Set();
+}
+
+/** Accepts "Sit:" and "Leave it!", but not "Try this:" or a closing "Have fun!". */
+function isPunctuatedTitle(paragraph: Paragraph, previous: Paragraph | undefined, next: Paragraph): boolean {
+  const { text, isEmphasized } = paragraph;
+  if (!/[:!?]["”]?$/.test(text.slice(-2)) || !isTitleShaped(text.replace(/[:!?"”]/g, ""))) return false;
+  if (text.endsWith(":") && LEAD_IN_PATTERN.test(text)) return false;
+  if (!previous) return true;
+  if (isEmphasized || isUppercase(text)) return next.marker !== null || !isTitleShaped(next.text);
+  return (
+    countWords(text) <= MAX_PUNCTUATED_TITLE_WORD_COUNT &&
+    !isTitleShaped(previous.text) &&
+    next.marker !== null
+  );
+}
+
+function inferHeadingLevel(
+  paragraph: Paragraph,
+  previous: Paragraph | undefined,
+  next: Paragraph,
+  isInsideList: boolean,
+): number | null {
+  const { text } = paragraph;
+  const isLabel = findLabelKind(text) !== null;
+  if (parseInlineLabel(text) || hasContactDetails(text)) return null;
+  if (!isLabel && !isTitleShaped(text) && !isPunctuatedTitle(paragraph, previous, next)) return null;
+  if (isUppercase(text)) return INFERRED_LEVELS.uppercase;
+  if (hasTitlePrefix(text)) return INFERRED_LEVELS.prefixed;
+  if (paragraph.isEmphasized) return INFERRED_LEVELS.emphasized;
+  if (isInsideList) return null;
+  if (isLabel || !previous) return INFERRED_LEVELS.plain;
+
+  if (previous.marker && isIndentedUnder(paragraph, previous)) return null;
+  // "Age: 8 weeks and up" under a title is a detail of that exercise.
+  if (text.includes(": ") && !previous.marker && isTitleShaped(previous.text)) return null;
+  const startsNewList = next.marker !== null && (previous.marker !== null || !isTitleShaped(previous.text));
+  const followsSentence = previous.text.endsWith(".") && !isTitleShaped(next.text);
+  return paragraph.hasGapBefore || startsNewList || followsSentence ? INFERRED_LEVELS.plain : null;
+}
+
+/** Sets `headingLevel` on every heading and clears it elsewhere. A heading has no list marker. */
+export function resolveHeadings(paragraphs: Paragraph[]): Paragraph[] {
+  const numberedTitles = findNumberedTitles(paragraphs);
+  const paragraphsInsideLists = findParagraphsInsideLists(
+    paragraphs.filter((item) => !numberedTitles.has(item)),
+  );
+
+  function findHeadingLevel(paragraph: Paragraph, index: number): number | null {
+    if (paragraph.marker?.style === "step" || paragraph.marker?.style === "bullet") return null;
+    if (paragraph.headingLevel !== null) return isSentence(paragraph) ? null : paragraph.headingLevel;
+    if (paragraph.marker) return numberedTitles.has(paragraph) ? INFERRED_LEVELS.prefixed : null;
+    const next = paragraphs[index + 1];
+    if (!next) return null;
+    return inferHeadingLevel(paragraph, paragraphs[index - 1], next, paragraphsInsideLists.has(paragraph));
+  }
+
+  return paragraphs.map((paragraph, index) => {
+    const headingLevel = findHeadingLevel(paragraph, index);
+    return { ...paragraph, headingLevel, marker: headingLevel === null ? paragraph.marker : null };
+  });
+}

@@ -1,0 +1,47 @@
+import { isIndentedUnder, type Line } from "./line";
+import { hasListMarker, startsInLowercase } from "./textShape";
+
+/** How one document wraps its lines, measured where a line starts in lowercase and so continues another. */
+export type Wrapping = {
+  /** Whether a list item's later lines start under its marker, without a hanging indent. */
+  hasFlushListItems: boolean;
+  /** Whether the first word of `next` would not have fit on `line`. */
+  isLineFull: (line: Line, next: Line) => boolean;
+  joinText: (text: string, nextText: string) => string;
+};
+
+const MAX_WORD_LENGTH = 30;
+const WORD_ENDING_PATTERN = /^(?:\w?ing|ed|ers?|ly|[ts]ions?|ments?|ness|able|ful)$/;
+
+export function measureWrapping(lines: Line[]): Wrapping {
+  const wraps = lines.flatMap((line, index) => {
+    const next = lines[index + 1];
+    const isWrapped =
+      next && !next.hasGapBefore && startsInLowercase(next.text) && !/^\(?\w{1,4}[.)]\s/.test(next.text);
+    return isWrapped ? [{ line, next }] : [];
+  });
+  const lengths = wraps.map(({ line }) => line.text.length).sort((first, second) => first - second);
+  const medianLength = lengths[Math.floor(lengths.length / 2)] ?? Infinity;
+  const words = new Set(lines.flatMap(({ text }) => text.toLowerCase().match(/\p{L}+/gu) ?? []));
+
+  /** Keeps the hyphen of "high-value" and removes the one in "train-ing". */
+  function joinText(text: string, nextText: string): string {
+    const wordStart = /(\p{L}+|\d)[-‐]$/u.exec(text.slice(-MAX_WORD_LENGTH))?.[1];
+    if (wordStart === undefined) return text === "" ? nextText : `${text} ${nextText}`;
+    const wordEnd = /^\p{Ll}+/u.exec(nextText)?.[0];
+    const isOneWord =
+      wordEnd !== undefined &&
+      (text.endsWith("‐") ||
+        WORD_ENDING_PATTERN.test(wordEnd) ||
+        words.has(`${wordStart}${wordEnd}`.toLowerCase()));
+    return `${isOneWord ? text.slice(0, -1) : text}${nextText}`;
+  }
+
+  return {
+    hasFlushListItems: wraps.some(
+      ({ line, next }) => hasListMarker(line.text) && !isIndentedUnder(next, line),
+    ),
+    isLineFull: (line, next) => `${line.text} ${next.text.split(" ", 1)[0]}`.length > medianLength,
+    joinText,
+  };
+}
