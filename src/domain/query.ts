@@ -1,7 +1,7 @@
 import type { Collection } from "./collections";
 
 export type FilterOperator = "==" | "<" | "<=" | ">" | ">=" | "in" | "array-contains";
-export type FilterValue = string | number | boolean | null | string[];
+export type FilterValue = string | number | boolean | null | string[] | Record<string, string>;
 export type Filter<FieldName = string> = [field: FieldName, operator: FilterOperator, value: FilterValue];
 
 export type QueryConstraints<FieldName = string> = {

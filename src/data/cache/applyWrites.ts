@@ -1,3 +1,4 @@
+import { shallowEqual } from "react-redux";
 import type { Filter } from "@/domain/query";
 import type { Write } from "../outbox/write";
 import type { CachedRecord, Target } from "./target";
@@ -18,7 +19,7 @@ function matchesFilter(record: CachedRecord, [field, operator, expected]: Filter
     case "in":
       return Array.isArray(expected) && expected.some((value) => value === actual);
     case "array-contains":
-      return Array.isArray(actual) && actual.includes(expected);
+      return Array.isArray(actual) && actual.some((item) => shallowEqual(item, expected));
     case "<":
       return isComparable && compareValues(actual, expected) < 0;
     case "<=":
