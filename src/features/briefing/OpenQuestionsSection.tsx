@@ -26,7 +26,7 @@ export function OpenQuestionsSection({ summary }: { summary: Summary }): ReactEl
             icon="comment-question-outline"
             title={title}
             subtitle={`${getFirstName(lastMessage.authorName)}: ${lastMessage.text}`}
-            onPress={() => router.push(routes.exercise(summary.id, id))}
+            onPress={() => router.push(routes.questionThread(summary.id, id))}
           />
         ))}
       </View>

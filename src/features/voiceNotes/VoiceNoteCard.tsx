@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { LIMITS } from "@/domain/limits";
-import { formatTimer } from "./formatTimer";
+import { formatTimer } from "@/domain/formatTimer";
 import type { Recorder } from "./useRecorder";
 import { useVoiceNote } from "./useVoiceNote";
 import { VoiceNotePlayer } from "./VoiceNotePlayer";

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { startPlayback } from "@/device/recorder";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
-import { formatTimer } from "./formatTimer";
+import { formatTimer } from "@/domain/formatTimer";
 import { useAudioActivity } from "./useAudioActivity";
 import { useVoiceNote } from "./useVoiceNote";
 

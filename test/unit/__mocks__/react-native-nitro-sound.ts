@@ -1,0 +1,19 @@
+import { File } from "expo-file-system";
+
+// Records into jest-expo's in-memory file system. Jest applies it to every test.
+
+const fakeSound = {
+  startRecorder: jest.fn(async (filePath: string) => new File(`file://${filePath}`).write("audio")),
+  stopRecorder: jest.fn(),
+  startPlayer: jest.fn(),
+  stopPlayer: jest.fn(),
+  setSubscriptionDuration: jest.fn(),
+  addPlayBackListener: jest.fn(),
+  removePlayBackListener: jest.fn(),
+  addPlaybackEndListener: jest.fn(),
+  removePlaybackEndListener: jest.fn(),
+};
+
+export function createSound() {
+  return fakeSound;
+}
