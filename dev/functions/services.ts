@@ -1,5 +1,6 @@
 import type { ServerServices } from "../../functions/src/services";
 import { getAppUrl, getFunctionsUrl, getProcessPorts } from "../ports";
+import { assistantStandIn } from "../standIns/assistant/assistant";
 import { googleStandInConfig } from "../standIns/google/config";
 import { mailStandIn } from "../standIns/mail/mail";
 import { pushStandIn } from "../standIns/push/push";
@@ -15,6 +16,7 @@ export function createEmulatorServices(): ServerServices {
 export function createDevServices(): ServerServices {
   return {
     ...createEmulatorServices(),
+    assistant: assistantStandIn,
     mail: mailStandIn,
     pushGateway: pushStandIn,
     googleCalendar: googleStandInConfig,

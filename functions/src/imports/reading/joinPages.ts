@@ -87,9 +87,8 @@ export function joinPages(pages: Page[]): Line[] {
   for (const page of pages) {
     const [firstLine, ...otherLines] = page.lines.filter((line) => !runningLines.has(line));
     if (!firstLine) continue;
-    // A page break hides any gap, so the text on both sides of it decides.
-    const hasGapBefore = endsSentence(lines.at(-1)?.text ?? ".");
-    lines.push({ ...firstLine, hasGapBefore }, ...otherLines);
+    // A paragraph can continue across a page break.
+    lines.push({ ...firstLine, hasGapBefore: firstLine.headingLevel !== null }, ...otherLines);
   }
   return lines;
 }

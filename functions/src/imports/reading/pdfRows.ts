@@ -76,17 +76,35 @@ function attachDetachedMarkers(rows: TextRow[]): TextRow[] {
     .map((row) => createRow([...(markersByRow.get(row)?.runs ?? []), ...row.runs]));
 }
 
-export function sortFromTop(rows: TextRow[]): TextRow[] {
-  return [...rows].sort((first, second) => first.y - second.y);
+function getRightEdge({ runs }: TextRow): number {
+  return runs.reduce((right, { x, width }) => Math.max(right, x + width), 0);
 }
 
-/** Groups the runs of one page into rows in reading order. A page with columns keeps the file's own order. */
+/** Returns the left edge of the second column, or Infinity when no two of `sortedRows` are side by side. */
+function findSecondColumnX(sortedRows: TextRow[]): number {
+  return sortedRows.reduce((columnX, row, index) => {
+    const next = sortedRows[index + 1];
+    if (!next || next.y - row.y > row.fontSize) return columnX;
+    const [left, right] = row.x < next.x ? [row, next] : [next, row];
+    return getRightEdge(left) < right.x ? Math.min(columnX, right.x) : columnX;
+  }, Infinity);
+}
+
+/** Groups the runs of one page into rows in reading order. A complex layout keeps the file's own order. */
 export function buildRows(runs: TextRun[]): TextRow[] {
   const rows = attachDetachedMarkers(groupConsecutiveRuns(runs));
-  const sortedRows = sortFromTop(rows);
-  const hasColumns = sortedRows.some((row, index) => {
-    const next = sortedRows[index + 1];
-    return next !== undefined && next.y - row.y < 0.9 * Math.min(row.fontSize, next.fontSize);
-  });
-  return hasColumns ? rows : sortedRows;
+  const sortedRows = [...rows].sort((first, second) => first.y - second.y);
+  const secondColumnX = findSecondColumnX(sortedRows);
+  const secondColumn = sortedRows.filter((row) => row.x >= secondColumnX);
+  const [top, bottom] = [secondColumn[0], secondColumn.at(-1)];
+  if (!top || !bottom) return sortedRows;
+  const otherRows = sortedRows.filter((row) => row.x < secondColumnX);
+  const spanningRowY =
+    otherRows.find((row) => row.y >= top.y && getRightEdge(row) > secondColumnX)?.y ?? Infinity;
+  if (spanningRowY <= bottom.y || findSecondColumnX(secondColumn) !== Infinity) return rows;
+  return [
+    ...otherRows.filter(({ y }) => y < spanningRowY),
+    ...secondColumn,
+    ...otherRows.filter(({ y }) => y >= spanningRowY),
+  ];
 }

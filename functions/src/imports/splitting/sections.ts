@@ -50,6 +50,8 @@ function isSubtitle(section: Section, parent: Section, next: Section | undefined
   if (parent.blocks.length > 0 || section.level < parent.level) return false;
   if (DOCUMENT_TITLE_PATTERN.test(parent.title ?? "")) return false;
   if (DOCUMENT_TITLE_PATTERN.test(title) || /^by\b/i.test(title)) return true;
+  // A byline is set smaller than the headings after it.
+  if (next && parent.level < next.level && next.level < section.level) return !hasSteps(section);
   const isOnlyChild = !next || next.level <= parent.level;
   const isUnstyled = section.level === INFERRED_LEVELS.plain && parent.level < INFERRED_LEVELS.uppercase;
   return isOnlyChild && (isUnstyled || SUBTITLE_PATTERN.test(title));

@@ -1,5 +1,5 @@
 import { LIMITS } from "@/domain/limits";
-import { findLabelKind, parseInlineLabel } from "./labels";
+import { findLabelKind, parseInlineLabel, startsWithLabel } from "./labels";
 import { isIndentedUnder, type Paragraph } from "./line";
 import { findParagraphsInsideLists } from "./listSpans";
 import { countWords, hasContactDetails, hasTitlePrefix, isTitleShaped } from "./textShape";
@@ -8,9 +8,19 @@ import { countWords, hasContactDetails, hasTitlePrefix, isTitleShaped } from "./
 export const INFERRED_LEVELS = { uppercase: 7, prefixed: 8, emphasized: 8, plain: 9 };
 
 const MAX_PUNCTUATED_TITLE_WORD_COUNT = 5;
-/** The number of paragraphs that can separate a numbered title from its own list. */
-const TITLE_LOOKAHEAD_COUNT = 12;
+/** The number of paragraphs that can separate a title from its own list. */
+const NEIGHBOR_COUNT = 12;
 const LEAD_IN_PATTERN = /\b(?:this|these|follow(?:s|ing)|here|you|includes?|are|is|like|as|then|now|for)\b/i;
+
+/** Both arrays start with the nearest paragraph. */
+type Neighbors = { preceding: Paragraph[]; following: Paragraph[] };
+
+function listNeighbors(paragraphs: Paragraph[], index: number): Neighbors {
+  return {
+    preceding: paragraphs.slice(Math.max(0, index - NEIGHBOR_COUNT), index).reverse(),
+    following: paragraphs.slice(index + 1, index + 1 + NEIGHBOR_COUNT),
+  };
+}
 
 function isUppercase(text: string): boolean {
   return /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
@@ -37,36 +47,40 @@ function findNumberedTitles(paragraphs: Paragraph[]): Set<Paragraph> {
   for (const [index, paragraph] of paragraphs.entries()) {
     const { marker, text } = paragraph;
     if (marker?.ordinal !== titles.size + 1 || marker.style === "step" || !isTitleShaped(text)) continue;
-    if (hasOwnList(paragraph, paragraphs.slice(index + 1, index + 1 + TITLE_LOOKAHEAD_COUNT)))
-      titles.add(paragraph);
+    if (hasOwnList(paragraph, listNeighbors(paragraphs, index).following)) titles.add(paragraph);
   }
   return titles.size > 1 ? titles : new Set();
 }
 
-/** Accepts "Sit:" and "Leave it!", but not "Try this:" or a closing "Have fun!". */
-function isPunctuatedTitle(paragraph: Paragraph, previous: Paragraph | undefined, next: Paragraph): boolean {
-  const { text, isEmphasized } = paragraph;
+function isPlainTitle({ marker, text, headingLevel }: Paragraph): boolean {
+  return !marker && !startsWithLabel(text) && (headingLevel !== null || isTitleShaped(text));
+}
+
+/** Whether `neighbors`, ordered from the nearest, reach a list before they reach a title. */
+function reachesListFirst(neighbors: Paragraph[]): boolean {
+  return Boolean(neighbors.find((neighbor) => neighbor.marker || isPlainTitle(neighbor))?.marker);
+}
+
+/** Accepts "Sit:" or "Leave it!" between two exercises, but not "Try this:" or a closing "Have fun!". */
+function isPunctuatedTitle({ text, isEmphasized }: Paragraph, { preceding, following }: Neighbors): boolean {
   if (!/[:!?]["”]?$/.test(text.slice(-2)) || !isTitleShaped(text.replace(/[:!?"”]/g, ""))) return false;
   if (text.endsWith(":") && LEAD_IN_PATTERN.test(text)) return false;
-  if (!previous) return true;
-  if (isEmphasized || isUppercase(text)) return next.marker !== null || !isTitleShaped(next.text);
+  if (preceding.length === 0) return true;
+  if (isEmphasized || isUppercase(text)) return !following.slice(0, 1).some(isPlainTitle);
+  const isShort = countWords(text) <= MAX_PUNCTUATED_TITLE_WORD_COUNT;
   return (
-    countWords(text) <= MAX_PUNCTUATED_TITLE_WORD_COUNT &&
-    !isTitleShaped(previous.text) &&
-    next.marker !== null
+    isShort && reachesListFirst(following) && (reachesListFirst(preceding) || preceding.every(isPlainTitle))
   );
 }
 
-function inferHeadingLevel(
-  paragraph: Paragraph,
-  previous: Paragraph | undefined,
-  next: Paragraph,
-  isInsideList: boolean,
-): number | null {
+function inferHeadingLevel(paragraph: Paragraph, neighbors: Neighbors, isInsideList: boolean): number | null {
+  const [previous] = neighbors.preceding;
+  const [next] = neighbors.following;
+  if (!next) return null;
   const { text } = paragraph;
   const isLabel = findLabelKind(text) !== null;
   if (parseInlineLabel(text) || hasContactDetails(text)) return null;
-  if (!isLabel && !isTitleShaped(text) && !isPunctuatedTitle(paragraph, previous, next)) return null;
+  if (!isLabel && !isTitleShaped(text) && !isPunctuatedTitle(paragraph, neighbors)) return null;
   if (isUppercase(text)) return INFERRED_LEVELS.uppercase;
   if (hasTitlePrefix(text)) return INFERRED_LEVELS.prefixed;
   if (paragraph.isEmphasized) return INFERRED_LEVELS.emphasized;
@@ -92,9 +106,11 @@ export function resolveHeadings(paragraphs: Paragraph[]): Paragraph[] {
     if (paragraph.marker?.style === "step" || paragraph.marker?.style === "bullet") return null;
     if (paragraph.headingLevel !== null) return isSentence(paragraph) ? null : paragraph.headingLevel;
     if (paragraph.marker) return numberedTitles.has(paragraph) ? INFERRED_LEVELS.prefixed : null;
-    const next = paragraphs[index + 1];
-    if (!next) return null;
-    return inferHeadingLevel(paragraph, paragraphs[index - 1], next, paragraphsInsideLists.has(paragraph));
+    return inferHeadingLevel(
+      paragraph,
+      listNeighbors(paragraphs, index),
+      paragraphsInsideLists.has(paragraph),
+    );
   }
 
   return paragraphs.map((paragraph, index) => {

@@ -35,7 +35,10 @@ export function createLine(text: string, layout: Partial<Omit<Line, "text">> = {
   };
 }
 
+export function isInOtherColumn(line: Line, other: Line): boolean {
+  return Math.abs(line.indent - other.indent) > MAX_NESTED_INDENT;
+}
+
 export function isIndentedUnder(line: Line, parent: Line): boolean {
-  const offset = line.indent - parent.indent;
-  return offset >= MIN_NESTED_INDENT && offset <= MAX_NESTED_INDENT;
+  return line.indent - parent.indent >= MIN_NESTED_INDENT && !isInOtherColumn(line, parent);
 }

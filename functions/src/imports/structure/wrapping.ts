@@ -7,17 +7,24 @@ export type Wrapping = {
   hasFlushListItems: boolean;
   /** Whether the first word of `next` would not have fit on `line`. */
   isLineFull: (line: Line, next: Line) => boolean;
+  /** Whether `line` is too short to have been wrapped. */
+  isLineShort: (line: Line) => boolean;
   joinText: (text: string, nextText: string) => string;
 };
 
 const MAX_WORD_LENGTH = 30;
+/** In a proportional font, a full line can have this fraction of the usual character count. */
+const MIN_FULL_LINE_RATIO = 0.92;
+const MAX_SHORT_LINE_RATIO = 0.7;
+const MAX_SHORT_LINE_LENGTH = 40;
+const LOWERCASE_MARKER_PATTERN = /^\(?(?:[a-z]|[ivx]+)[.)]\s/;
 const WORD_ENDING_PATTERN = /^(?:\w?ing|ed|ers?|ly|[ts]ions?|ments?|ness|able|ful)$/;
 
 export function measureWrapping(lines: Line[]): Wrapping {
   const wraps = lines.flatMap((line, index) => {
     const next = lines[index + 1];
     const isWrapped =
-      next && !next.hasGapBefore && startsInLowercase(next.text) && !/^\(?\w{1,4}[.)]\s/.test(next.text);
+      next && !next.hasGapBefore && startsInLowercase(next.text) && !LOWERCASE_MARKER_PATTERN.test(next.text);
     return isWrapped ? [{ line, next }] : [];
   });
   const lengths = wraps.map(({ line }) => line.text.length).sort((first, second) => first - second);
@@ -41,7 +48,10 @@ export function measureWrapping(lines: Line[]): Wrapping {
     hasFlushListItems: wraps.some(
       ({ line, next }) => hasListMarker(line.text) && !isIndentedUnder(next, line),
     ),
-    isLineFull: (line, next) => `${line.text} ${next.text.split(" ", 1)[0]}`.length > medianLength,
+    isLineFull: (line, next) =>
+      `${line.text} ${next.text.split(" ", 1)[0]}`.length > medianLength * MIN_FULL_LINE_RATIO,
+    isLineShort: ({ text }) =>
+      text.length < Math.min(MAX_SHORT_LINE_LENGTH, medianLength * MAX_SHORT_LINE_RATIO),
     joinText,
   };
 }
