@@ -6,6 +6,7 @@ import { combineStatuses, type LoadStatus } from "@/domain/loadStatus";
 import type { SkillLevel, Summary } from "@/domain/records/progress";
 import type { DraftContent } from "@/domain/records/session";
 import { useCurrentUser } from "../account/CurrentUserContext";
+import { useAssignments } from "../training/useAssignments";
 
 export type ReviewContext = DraftContext & {
   skillLevels: SkillLevel[];
@@ -17,7 +18,7 @@ export type ReviewContext = DraftContext & {
 /** Reads the dog's current plan and levels, and only those elements that `content` names. */
 export function useDraftContext(summary: Summary, content: DraftContent): ReviewContext {
   const { userId } = useCurrentUser();
-  const assignments = useQuery({ collection: collections.assignments(summary.id) });
+  const assignments = useAssignments(summary.id);
   const skillLevels = useQuery({ collection: collections.skillLevels(summary.id) });
   const elementIds = listNamedElementIds(content);
   const elements = useDocuments(elementIds.map((id) => ({ collection: collections.elements(userId), id })));
