@@ -1,11 +1,33 @@
 import { collections, SCHEDULE_ID } from "@/domain/collections";
 import { EMPTY_SCHEDULE } from "@/domain/records/plan";
 import { routes } from "@/domain/routes";
-import { getDogDate, seedClientFamily, seedFamily } from "../../dev/seed/dogs";
+import { getDogDate, seedClientFamily, seedDog, seedFamily, seedHousehold } from "../../dev/seed/dogs";
 import { seedHistory } from "../../dev/seed/history";
+import { seedInvite } from "../../dev/seed/invites";
 import { seedAssignment, seedElement, seedRecord, seedRoutineItem } from "../../dev/seed/plans";
+import { seedUser } from "../../dev/seed/users";
 import { expect, getButton, getField, getVisibleText, test } from "./fixtures";
 import { getRadio, getTaskRow, openTaskRow } from "./todayPage";
+
+test("check 4: a helper joins by invite and logs a walk, which the owner sees within 10 seconds", async ({
+  openApp,
+}) => {
+  const owner = await seedUser();
+  const household = await seedHousehold({ owner });
+  await seedRoutineItem(await seedDog(household), { kind: "walk", title: "Morning walk" });
+  const invite = await seedInvite(household);
+  const ownerPage = await openApp(owner);
+  await expect(getButton(ownerPage, "Log Morning walk")).toBeVisible();
+  const helperPage = await openApp(
+    await seedUser({ displayName: "Priya Nair" }),
+    routes.invite(invite.token),
+  );
+
+  await getButton(helperPage, "Accept invite").click();
+  await getButton(helperPage, "Log Morning walk").click();
+
+  await expect(getTaskRow(ownerPage, "Morning walk")).toContainText("Done by Priya", { timeout: 10_000 });
+});
 
 test("Undo takes back a one-tap log", async ({ openApp }) => {
   const { owner, dog } = await seedFamily();

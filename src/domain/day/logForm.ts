@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { addDays, getEpochMs, getLocalDate, getLocalTime, type LocalDate } from "../dates";
 import { dateSchema, timeSchema } from "../records/fields";
-import { logInputSchema, type LogInput } from "../records/task";
+import { logInputSchema, type Log, type LogInput } from "../records/task";
 
 const logFormFieldsSchema = logInputSchema
   .omit({ doneAt: true })
@@ -10,6 +10,12 @@ export type LogFormValues = z.infer<typeof logFormFieldsSchema>;
 
 export function createLogFormValues({ doneAt, ...fields }: LogInput, timezone: string): LogFormValues {
   return { ...fields, doneDate: getLocalDate(doneAt, timezone), doneTime: getLocalTime(doneAt, timezone) };
+}
+
+/** What a new log takes over from its author's earlier one. The time of a skip is not when the task was done. */
+export function getReusableInput(log: Log): Partial<LogInput> {
+  const { status, note, isFlagged } = log;
+  return status === "skipped" ? { status, note, isFlagged } : logInputSchema.parse(log);
 }
 
 type LogFormContext = { taskDate: LocalDate; timezone: string; nowMs: number };

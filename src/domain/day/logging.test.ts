@@ -3,7 +3,7 @@ import { buildLog } from "../../../dev/seed/logs";
 import { buildPlan, buildRoutineItem } from "../../../dev/seed/records";
 import { getDefaultDoneAt } from "./doneAt";
 import { foldTask } from "./foldLogs";
-import { createLogFormSchema } from "./logForm";
+import { createLogFormSchema, getReusableInput } from "./logForm";
 import { planTasks } from "./planTasks";
 
 const [lateMeal] = planTasks(
@@ -41,6 +41,16 @@ describe("getDefaultDoneAt", () => {
     expect(getDefaultDoneAt({ ...task, isCarriedOver: true }, threeDaysLaterMs, "UTC")).toBe(
       threeDaysLaterMs,
     );
+  });
+});
+
+describe("getReusableInput", () => {
+  test("keeps the time of a completed log", () => {
+    expect(getReusableInput(buildLog(lateMeal, { doneAt: 1_000 }))).toHaveProperty("doneAt", 1_000);
+  });
+
+  test("drops the time of a skipped log", () => {
+    expect(getReusableInput(buildLog(lateMeal, { status: "skipped" }))).not.toHaveProperty("doneAt");
   });
 });
 

@@ -11,6 +11,7 @@ import { summarizePractice, TRY_COUNT } from "@/domain/day/practice";
 import { routes } from "@/domain/routes";
 import { DogRoute } from "../dogs/DogRoute";
 import { DiscardGuard } from "../forms/DiscardGuard";
+import { LabeledCard } from "../tasks/LabeledCard";
 import { LogSheet } from "../tasks/LogSheet";
 import { QuickEntrySheet } from "../tasks/QuickEntrySheet";
 import { AssignmentRoute } from "./AssignmentRoute";
@@ -89,6 +90,7 @@ function Practice({ dog, assignment }: ExerciseProps): ReactElement {
         />
       )}
       <TryTally tries={tries} onUndo={() => setTries(tries.slice(0, -1))} />
+      <LabeledCard icon="flag-checkered" label="Success looks like" text={assignment.successCriteria} />
       {stage === "loggingTask" && task && (
         <LogSheet dog={dog} task={task} initialInput={result} {...sheetHandlers} />
       )}

@@ -6,20 +6,16 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { playSuccessHaptic } from "@/device/haptics";
 import { MINUTE_MS } from "@/domain/dates";
+import { formatTimer } from "@/domain/formatTimer";
 import type { Stopwatch } from "./useStopwatch";
-
-/** Formats "4:05", rounding up so that "0:00" appears only when the time has run out. */
-function formatCountdown(remainingMs: number): string {
-  const seconds = Math.ceil(remainingMs / 1_000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
-}
 
 type PracticeTimerProps = { durationMin: number; stopwatch: Stopwatch };
 
 export function PracticeTimer({ durationMin, stopwatch }: PracticeTimerProps): ReactElement {
   const { elapsedMs, isRunning, setIsRunning } = stopwatch;
   const durationMs = durationMin * MINUTE_MS;
-  const remainingMs = Math.max(0, durationMs - elapsedMs);
+  // Rounded up to whole seconds, so that "0:00" appears only when the time has run out.
+  const remainingMs = Math.max(0, Math.ceil((durationMs - elapsedMs) / 1_000) * 1_000);
   const hasExpired = remainingMs === 0;
 
   useEffect(() => {
@@ -30,7 +26,7 @@ export function PracticeTimer({ durationMin, stopwatch }: PracticeTimerProps): R
     <Card tone="hero">
       <View className="flex-row flex-wrap items-center justify-between gap-8">
         <Text role="timer" variant="display" color="spark" style={{ fontVariant: ["tabular-nums"] }}>
-          {formatCountdown(remainingMs)}
+          {formatTimer(remainingMs)}
         </Text>
         <Button
           label={isRunning ? "Pause" : "Resume"}

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useSyncExternalStore, type ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import { useLocalValue } from "@/data/useLocalValue";
 import { createObservable } from "@/domain/observable";
 import type { Reminder } from "@/domain/reminders/planReminders";
@@ -21,22 +22,31 @@ export function ReminderBanner(): ReactElement | null {
   const unexpiredDismissedIds = reminders.map(({ id }) => id).filter((id) => dismissedIds.includes(id));
 
   return (
-    <View aria-live="polite" className="px-16 pb-8">
-      <Row
-        testID="reminder-banner"
-        isSelected
-        icon="bell-ring-outline"
-        title={reminder.title}
-        subtitle={reminder.body}
+    <View
+      testID="reminder-banner"
+      aria-live="polite"
+      className="mx-16 mb-8 flex-row items-center rounded-button bg-tint"
+    >
+      <Pressable
+        role="button"
         onPress={() => router.push(routes.task(reminder.dogId, reminder.taskId))}
-        control={
-          <IconButton
-            icon="close"
-            variant="plain"
-            label="Dismiss reminder"
-            onPress={() => setDismissedIds([...unexpiredDismissedIds, reminder.id])}
-          />
-        }
+        className="min-h-target flex-1 flex-row items-center gap-12 py-8 pl-12 active:opacity-60"
+      >
+        <Icon name="bell-ring-outline" />
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={2}>
+            {reminder.title}
+          </Text>
+          <Text variant="detail" color="soft" numberOfLines={2}>
+            {reminder.body}
+          </Text>
+        </View>
+      </Pressable>
+      <IconButton
+        icon="close"
+        variant="plain"
+        label="Dismiss reminder"
+        onPress={() => setDismissedIds([...unexpiredDismissedIds, reminder.id])}
       />
     </View>
   );

@@ -17,15 +17,13 @@ const walk = buildRoutineItem({ id: "walk", kind: "walk", title: "Walk", times: 
 beforeEach(() => fakeNotifications.resetState());
 
 async function applyChange(change) {
-  await act(async () => {
-    change();
-    await jest.advanceTimersByTimeAsync(1_000);
-  });
+  await act(async () => change());
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
 }
 
 async function setClock(time) {
   jest.setSystemTime(getEpochMs(DATE, time, TIMEZONE) - MINUTE_MS);
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await applyChange(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
 }
 
 async function renderTodayWith(routineItem) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useFormatter } from "@/components/FormatterContext";
 import { useNowMs } from "@/device/clock";
 import { reminderScheduler } from "@/device/reminders";
@@ -8,6 +8,9 @@ import { inAppReminders } from "./ReminderBanner";
 import { useReminderPermission } from "./reminderPermission";
 import { useReminderSources } from "./useReminderSources";
 
+/** Lets a new log paint first, and merges the updates that follow it into one plan. */
+const DEBOUNCE_MS = 150;
+
 /** Keeps the user's reminders equal to their dogs' pending tasks, as notifications or else in the app. */
 export function useReminders(): void {
   const kinds = useCurrentUser().profile.reminderKinds;
@@ -15,17 +18,18 @@ export function useReminders(): void {
   const permission = useReminderPermission();
   const nowMs = useNowMs();
   const sources = useReminderSources(nowMs);
-  // Deferred, so that a new log is painted before its reminders are planned again.
-  const input = useDeferredValue(useMemo(() => sources && { sources, nowMs }, [sources, nowMs]));
 
   useEffect(() => {
-    if (input === null || permission === null) return;
-    const plan = planReminders(input.sources, { kinds, formatter, nowMs: input.nowMs });
-    const isGranted = permission === "granted";
-    inAppReminders.setValue(isGranted ? [] : selectInAppReminders(plan, input.nowMs));
-    // A failure is retried when this effect runs again, within a minute.
-    reminderScheduler.applyPlan(isGranted ? plan : EMPTY_REMINDER_PLAN).catch(console.error);
-  }, [input, permission, kinds, formatter]);
+    if (sources === null || permission === null) return;
+    const timer = setTimeout(() => {
+      const plan = planReminders(sources, { kinds, formatter, nowMs });
+      const isGranted = permission === "granted";
+      inAppReminders.setValue(isGranted ? [] : selectInAppReminders(plan, nowMs));
+      // A failure is retried when this effect runs again, within a minute.
+      reminderScheduler.applyPlan(isGranted ? plan : EMPTY_REMINDER_PLAN).catch(console.error);
+    }, DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [sources, nowMs, permission, kinds, formatter]);
 
   useEffect(() => () => inAppReminders.setValue([]), []);
 }

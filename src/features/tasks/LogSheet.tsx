@@ -7,11 +7,11 @@ import { useNowMs } from "@/device/clock";
 import { getDefaultDoneAt } from "@/domain/day/doneAt";
 import type { DayTask } from "@/domain/day/doses";
 import { isCompleted } from "@/domain/day/foldLogs";
-import { createLogFormSchema, createLogFormValues } from "@/domain/day/logForm";
+import { createLogFormSchema, createLogFormValues, getReusableInput } from "@/domain/day/logForm";
 import { formatLogStatusWithTime, formatTaskTitle } from "@/domain/day/taskText";
 import type { Dog } from "@/domain/records/dog";
 import type { Plan } from "@/domain/records/plan";
-import { logInputSchema, type Log, type LogInput } from "@/domain/records/task";
+import type { Log, LogInput } from "@/domain/records/task";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { usePlan } from "../dogs/usePlan";
 import { FormSheet } from "../forms/FormContainers";
@@ -61,7 +61,7 @@ export function LogSheet({
   const { effectiveLog } = task;
   const ownLog = task.activeLogs.findLast((log) => log.authorId === userId);
   const defaultInput = createDefaultInput(task, plan, getDefaultDoneAt(task, nowMs, timezone));
-  const ownInput = ownLog && logInputSchema.parse(ownLog);
+  const ownInput = ownLog && getReusableInput(ownLog);
   const form = useAppForm({
     schema: createLogFormSchema({ taskDate: task.date, timezone, nowMs }),
     defaultValues: createLogFormValues({ ...defaultInput, ...(initialInput ?? ownInput) }, timezone),

@@ -31,11 +31,9 @@ export function DaySummaryCard({ dog, day, today }: { dog: Dog; day: Day; today:
         </Heading>
         {streak > 0 && <Pill tone="spark" icon="fire" label={`${streak}-day streak`} />}
       </View>
-      <ProgressBar
-        label="Tasks done"
-        fraction={counts.completedCount / Math.max(1, counts.taskCount)}
-        isOnHero
-      />
+      {counts.taskCount > 0 && (
+        <ProgressBar label="Tasks done" fraction={counts.completedCount / counts.taskCount} isOnHero />
+      )}
       {summary?.nextMilestoneTitle ? (
         <Text variant="label" color="on-hero">
           Next milestone: {summary.nextMilestoneTitle}

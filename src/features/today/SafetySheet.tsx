@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Dog } from "@/domain/records/dog";
 import { useCurrentUser } from "../account/CurrentUserContext";
+import { planRoutes } from "../plan/planRoutes";
 import { SafetyDetails } from "./SafetyDetails";
 
 export function SafetySheet({ dog, onClose }: { dog: Dog; onClose: () => void }): ReactElement {
@@ -16,7 +17,7 @@ export function SafetySheet({ dog, onClose }: { dog: Dog; onClose: () => void })
 
   function openProfileForm(): void {
     onClose();
-    router.push(`/dogs/${dog.id}/edit-profile`);
+    router.push(planRoutes.editDogProfile(dog.id));
   }
 
   const footer = isOwner && (
