@@ -45,7 +45,6 @@ export const routes = {
   bookSession: (dogId?: string) => `/session/new${dogId ? `?dogId=${dogId}` : ""}`,
   session: (sessionId: string) => `/session/${sessionId}`,
   sessionNotes: (sessionId: string) => `/session/${sessionId}/notes`,
-  sessionDraft: (sessionId: string) => `/session/${sessionId}/draft`,
   questions: "/questions",
   questionThread: (dogId: string, threadId: string) => `/dogs/${dogId}/questions/${threadId}`,
   /** The methodology as a trainer's tab. */

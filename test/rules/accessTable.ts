@@ -84,5 +84,7 @@ export const ACCESS_TABLE: AccessRow[] = [
   { documentPath: "dogs/biscuit/recaps/id1", fields: { trainerId: "trainer" }, change: { text: "Edited." }, listFilters: [[["trainerId", "==", "trainer"]]], allowed: allowReads(["owner", "trainer"]) },
   describeServerRecord("dogs/biscuit/yearHistories", []),
 
-  ...["rateLimits"].map(describeSecretRecord),
+  ...["feedStates", "seenFlags"].map((collectionId) => describeServerRecord(`dogs/biscuit/${collectionId}`, [])),
+  ...["googleCalendars", "googleEventLinks"].map((collectionId) => describeServerRecord(`accounts/trainer/${collectionId}`, [])),
+  ...["invites", "feedTokens", "googleGrants", "googleAuthRequests", "draftJobs", "feedback", "accountDeletions", "rateLimits"].map(describeSecretRecord),
 ];

@@ -1,6 +1,7 @@
 import escapeHtml from "escape-html";
 import { json, Router } from "express";
 import type { MailMessage } from "../../../functions/src/services";
+import { renderPage } from "../page";
 
 function renderMessage({ to, subject, text }: MailMessage): string {
   const body = escapeHtml(text).replace(/^http:\/\/\S+$/gm, (url) => `<a href="${url}">${url}</a>`);
@@ -8,10 +9,7 @@ function renderMessage({ to, subject, text }: MailMessage): string {
 }
 
 function renderInbox(messages: MailMessage[]): string {
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-<title>Treatpouch test inbox</title><link rel="icon" href="data:,">
-<style>body{font-family:sans-serif;max-width:40rem;margin:auto;padding:1rem}pre{white-space:pre-wrap;overflow-wrap:anywhere}</style>
-<h1>Test inbox</h1>${messages.map(renderMessage).join("") || "<p>No mail yet. Reload after sending some.</p>"}</html>`;
+  return renderPage("Test inbox", messages.map(renderMessage).join("") || "<p>No mail yet. Reload after sending some.</p>");
 }
 
 export function createMailRouter(): Router {
