@@ -68,3 +68,11 @@ export async function runWithoutTriggers<Result>(importData: () => Promise<Resul
     await requestEmulator("PUT", `${hubUrl}/functions/enableBackgroundTriggers`);
   }
 }
+
+/** Deletes every Auth user and Firestore document. */
+export async function clearEmulators(): Promise<void> {
+  const { auth, firestore } = getProcessPorts();
+  const projectPath = `/emulator/v1/projects/${PROJECT_ID}`;
+  await requestEmulator("DELETE", `${getLoopbackUrl(auth)}${projectPath}/accounts`);
+  await requestEmulator("DELETE", `${getLoopbackUrl(firestore)}${projectPath}/databases/(default)/documents`);
+}
