@@ -24,9 +24,14 @@ function OptionButton({ option, role, isChecked, onPress }: OptionButtonProps): 
       aria-checked={isChecked}
       aria-label={option.accessibilityLabel ?? option.label}
       onPress={onPress}
-      className={`min-h-field min-w-target max-w-full grow items-center justify-center rounded-field border-2 active:opacity-70 ${isRadio ? "px-12" : "px-2"} ${isChecked ? checkedClasses : "border-well bg-well"}`}
+      className={`min-h-field items-center justify-center rounded-field border-2 active:opacity-70 ${isRadio ? "min-w-target max-w-full grow px-12" : "flex-1"} ${isChecked ? checkedClasses : "border-well bg-well"}`}
     >
-      <Text variant={isChecked ? checkedVariant : uncheckedVariant} className="text-center">
+      <Text
+        variant={isChecked ? checkedVariant : uncheckedVariant}
+        numberOfLines={isRadio ? undefined : 1}
+        adjustsFontSizeToFit={!isRadio}
+        className="text-center"
+      >
         {option.label}
       </Text>
     </Pressable>
@@ -85,7 +90,7 @@ export function MultiChoice<Value extends string | number>({
   }
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+      <View role="group" aria-label={label} className="flex-row gap-2">
         {options.map((option) => (
           <OptionButton
             key={option.value}

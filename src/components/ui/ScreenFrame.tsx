@@ -1,5 +1,12 @@
-import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import {
+  use,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type RefCallback,
+} from "react";
+import { View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@/theme/dimensions";
 import { KeyboardFooter, KeyboardScrollView } from "./keyboard";
@@ -15,6 +22,7 @@ export type ScreenBodyProps = PropsWithChildren<{
   footer?: ReactNode;
   /** Set to false when `children` scroll by themselves. */
   isScrollable?: boolean;
+  scrollRef?: RefCallback<ScrollView>;
 }>;
 
 type ScreenFrameProps = ScreenBodyProps & { header?: ReactNode; isAboveTabBar?: boolean };
@@ -24,6 +32,7 @@ export function ScreenFrame({
   header,
   footer,
   isScrollable = true,
+  scrollRef,
   isAboveTabBar = false,
   children,
 }: ScreenFrameProps): ReactElement {
@@ -38,6 +47,7 @@ export function ScreenFrame({
         {banner}
         {isScrollable ? (
           <KeyboardScrollView
+            scrollRef={scrollRef}
             bottomOffset={footerHeight + spacing[24]}
             contentContainerStyle={SCROLL_CONTENT_STYLE}
           >

@@ -8,8 +8,8 @@ import type { KeyboardFooterProps, KeyboardScrollViewProps } from "./keyboardPro
 
 export { KeyboardProvider } from "react-native-keyboard-controller";
 
-export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} keyboardShouldPersistTaps="handled" />;
+export function KeyboardScrollView({ scrollRef, ...props }: KeyboardScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} ref={scrollRef} keyboardShouldPersistTaps="handled" />;
 }
 
 export function KeyboardFooter({ bottomInset, children }: KeyboardFooterProps): ReactElement {

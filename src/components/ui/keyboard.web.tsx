@@ -8,11 +8,12 @@ export { Fragment as KeyboardProvider } from "react";
 
 export function KeyboardScrollView({
   contentContainerStyle,
+  scrollRef,
   children,
 }: KeyboardScrollViewProps): ReactElement {
   // tabIndex lets a keyboard user scroll a screen that has no controls.
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={contentContainerStyle}>
+    <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={contentContainerStyle}>
       {children}
     </ScrollView>
   );
