@@ -1,3 +1,4 @@
+import { Document, Packer, Paragraph } from "docx";
 import { PDFDocument, StandardFonts } from "pdf-lib";
 
 type PdfOptions = { header?: string; footer?: (pageNumber: number) => string };
@@ -21,6 +22,12 @@ export async function createPdf(pages: string[][], { header, footer }: PdfOption
     }
   }
   return Buffer.from(await document.save());
+}
+
+export function createDocx(paragraphs: string[]) {
+  return Packer.toBuffer(
+    new Document({ sections: [{ children: paragraphs.map((text) => new Paragraph(text)) }] }),
+  );
 }
 
 export const MAT_STEPS = [

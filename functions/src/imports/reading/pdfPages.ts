@@ -1,6 +1,7 @@
 import { createLine, type Line } from "../structure/line";
+import { startsInLowercase } from "../structure/textShape";
 import { EDGE_LINE_COUNT, type EdgeLine, type Page } from "./joinPages";
-import { buildRows, findDominantValue, type TextRow, type TextRun } from "./pdfRows";
+import { buildRows, findDominantValue, getRightEdge, type TextRow, type TextRun } from "./pdfRows";
 
 export type PdfPage = { height: number; runs: TextRun[] };
 
@@ -17,6 +18,7 @@ const MAX_HEADING_LEVEL = 6;
 const MIN_HEADING_SIZE_INCREASE_POINTS = 1;
 const MAX_LINE_SPACING = 1.6;
 const PARAGRAPH_SPACING_RATIO = 1.2;
+const MAX_INDENT_POINTS = 72;
 const MARGIN_POINTS = 62;
 /** A header or a footer lies within this distance of its edge. */
 const EDGE_ZONE_POINTS = 120;
@@ -25,6 +27,21 @@ const MIN_MARGIN_SPACING = 1.8;
 
 function getSpacing(row: TextRow, previous: TextRow | undefined): number {
   return previous ? (row.y - previous.y) / row.fontSize : Infinity;
+}
+
+/** Text can be set larger than the dominant size without being a heading. */
+function isProse(rows: TextRow[]): boolean {
+  const proseRows = rows.filter(({ text }) => text.endsWith(".") || startsInLowercase(text));
+  return rows.some(({ text }) => text.endsWith(".")) && proseRows.length >= Math.max(2, rows.length / 2);
+}
+
+function measureSpareWidth(row: TextRow, pageRows: TextRow[]): number {
+  const columnRows = pageRows.filter(
+    ({ x, fontSize }) => fontSize === row.fontSize && Math.abs(x - row.x) < MAX_INDENT_POINTS,
+  );
+  const columnRightEdge = Math.max(...columnRows.map(getRightEdge));
+  const characterWidth = (getRightEdge(row) - row.x) / row.text.length;
+  return (columnRightEdge - getRightEdge(row)) / characterWidth;
 }
 
 function measureTypography(pageRows: TextRow[][]): Typography {
@@ -42,6 +59,7 @@ function measureTypography(pageRows: TextRow[][]): Typography {
     bodyFontName: findDominantValue(runs, "fontName"),
     headingFontSizes: [...new Set(rows.map((row) => row.fontSize))]
       .filter((fontSize) => fontSize >= bodyFontSize + MIN_HEADING_SIZE_INCREASE_POINTS)
+      .filter((fontSize) => !isProse(rows.filter((row) => row.fontSize === fontSize)))
       .sort((first, second) => second - first),
     paragraphSpacing: lineSpacing * PARAGRAPH_SPACING_RATIO,
   };
@@ -62,7 +80,10 @@ function convertRow(row: TextRow, previous: TextRow | undefined, typography: Typ
 
 function convertPage(rows: TextRow[], height: number, typography: Typography): Page {
   const entries = rows
-    .map((row, index) => ({ row, line: convertRow(row, rows[index - 1], typography) }))
+    .map((row, index) => ({
+      row,
+      line: { ...convertRow(row, rows[index - 1], typography), spareWidth: measureSpareWidth(row, rows) },
+    }))
     .filter(({ line }) => line.text !== "");
 
   function listEdgeLines(edgeY: number): EdgeLine[] {

@@ -76,7 +76,7 @@ function attachDetachedMarkers(rows: TextRow[]): TextRow[] {
     .map((row) => createRow([...(markersByRow.get(row)?.runs ?? []), ...row.runs]));
 }
 
-function getRightEdge({ runs }: TextRow): number {
+export function getRightEdge({ runs }: TextRow): number {
   return runs.reduce((right, { x, width }) => Math.max(right, x + width), 0);
 }
 

@@ -64,8 +64,11 @@ function continuesParagraph(line: Line, context: JoinContext): boolean {
   if (continuesSentence)
     return paragraph.marker !== null || !isLastLineShort || wrapping.isLineFull(lastLine, line);
   if (endsMidPhrase(lastLine.text)) return true;
-  const isLabel =
-    parseInlineLabel(line.text) !== null || (line.text.endsWith(":") && startsWithLabel(line.text));
+  const inlineKind = parseInlineLabel(line.text)?.kind;
+  // After a full line, "Tip: …" is the next sentence of the same paragraph.
+  const isInlineLabel =
+    inlineKind === "note" ? !wrapping.isLineFull(lastLine, line) : inlineKind !== undefined;
+  const isLabel = isInlineLabel || (line.text.endsWith(":") && startsWithLabel(line.text));
   if (isLabel || hasTitlePrefix(line.text) || line.isEmphasized !== lastLine.isEmphasized) return false;
   return paragraph.marker ? continuesListItem(line, context) : continuesPlainText(line, context);
 }

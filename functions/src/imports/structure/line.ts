@@ -10,6 +10,8 @@ export type Line = {
   /** Whether the whole line is bold or in another font than the body text. */
   isEmphasized: boolean;
   hasGapBefore: boolean;
+  /** The unused width at the end of the line, in character widths. Only a PDF reveals it. */
+  spareWidth?: number;
 };
 
 /** Wrapped lines after joining. `text` excludes the list marker. */

@@ -1,5 +1,5 @@
 import { isIndentedUnder, type Line } from "./line";
-import { hasListMarker, startsInLowercase } from "./textShape";
+import { endsSentence, hasListMarker, startsInLowercase } from "./textShape";
 
 /** How one document wraps its lines, measured where a line starts in lowercase and so continues another. */
 export type Wrapping = {
@@ -15,6 +15,8 @@ export type Wrapping = {
 const MAX_WORD_LENGTH = 30;
 /** In a proportional font, a full line can have this fraction of the usual character count. */
 const MIN_FULL_LINE_RATIO = 0.92;
+/** A capitalized word can be this much wider than its character count suggests. */
+const MAX_WORD_WIDTH_RATIO = 1.3;
 const MAX_SHORT_LINE_RATIO = 0.7;
 const MAX_SHORT_LINE_LENGTH = 40;
 const LOWERCASE_MARKER_PATTERN = /^\(?(?:[a-z]|[ivx]+)[.)]\s/;
@@ -30,6 +32,12 @@ export function measureWrapping(lines: Line[]): Wrapping {
   const lengths = wraps.map(({ line }) => line.text.length).sort((first, second) => first - second);
   const medianLength = lengths[Math.floor(lengths.length / 2)] ?? Infinity;
   const words = new Set(lines.flatMap(({ text }) => text.toLowerCase().match(/\p{L}+/gu) ?? []));
+
+  function isLineFull({ text, spareWidth = 0 }: Line, next: Line): boolean {
+    const requiredWidth = ` ${next.text.split(" ", 1)[0]}`.length;
+    const hasRoom = endsSentence(text) && spareWidth > requiredWidth * MAX_WORD_WIDTH_RATIO;
+    return !hasRoom && text.length + requiredWidth > medianLength * MIN_FULL_LINE_RATIO;
+  }
 
   /** Keeps the hyphen of "high-value" and removes the one in "train-ing". */
   function joinText(text: string, nextText: string): string {
@@ -48,8 +56,7 @@ export function measureWrapping(lines: Line[]): Wrapping {
     hasFlushListItems: wraps.some(
       ({ line, next }) => hasListMarker(line.text) && !isIndentedUnder(next, line),
     ),
-    isLineFull: (line, next) =>
-      `${line.text} ${next.text.split(" ", 1)[0]}`.length > medianLength * MIN_FULL_LINE_RATIO,
+    isLineFull,
     isLineShort: ({ text }) =>
       text.length < Math.min(MAX_SHORT_LINE_LENGTH, medianLength * MAX_SHORT_LINE_RATIO),
     joinText,

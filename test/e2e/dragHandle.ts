@@ -1,0 +1,14 @@
+import type { Locator, Page } from "@playwright/test";
+import { expect } from "./fixtures";
+
+/** Drags a sortable row by `handle` to the height of `target`. */
+export async function dragHandle(page: Page, handle: Locator, target: Locator) {
+  await expect(page.getByTestId("sortable-placeholder")).toHaveCount(0);
+  await handle.hover();
+  const [handleBox, targetBox] = [await handle.boundingBox(), await target.boundingBox()];
+  await page.mouse.down();
+  // A row is scaled up once the hold has activated its drag.
+  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(handleBox.width);
+  await page.mouse.move(handleBox.x + handleBox.width / 2, targetBox.y + targetBox.height / 2, { steps: 20 });
+  await page.mouse.up();
+}
