@@ -8,7 +8,7 @@ import { planTasks } from "../day/planTasks";
 import { EMPTY_SCHEDULE, type Plan } from "../records/plan";
 import { acceptArrangement, listWeekDates, type Arrangement } from "./acceptArrangement";
 import { EMPTY_AVAILABILITY, replaceWindows } from "./availability";
-import { findConflict } from "./findConflict";
+import { findConflict, hasStalePlacement } from "./findConflict";
 import { listDateItems, type ArrangingContext } from "./listItems";
 import { pruneSchedule } from "./pruneSchedule";
 
@@ -185,6 +185,15 @@ test.each([
   const context = acceptPreview(buildContext({ routineItems: [buildRoutineItem()] }));
   const recall = listDateItems(context, MONDAY, {}).find(({ title }) => title === "Recall")!;
   expect(findConflict(context, {}, [MONDAY], { ...recall, time })?.item.title).toBe(expectedTitle);
+});
+
+test.each([
+  ["18:10", true],
+  ["18:15", false],
+])("a meal added at %s after arranging makes a placement stale: %s", (time, expected) => {
+  const { schedule } = acceptPreview(buildContext()).dog.plan;
+  const context = buildContext({ schedule, routineItems: [buildRoutineItem({ times: [time] })] });
+  expect(hasStalePlacement(context, MONDAY)).toBe(expected);
 });
 
 test("pruning removes only past dates", () => {

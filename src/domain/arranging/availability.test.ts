@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 import { parseWindows } from "../../../test/unit/arranging";
+import { createFormatter } from "../formatter";
 import { EMPTY_AVAILABILITY, freeTimeFormSchema, listWindows, replaceWindows } from "./availability";
+import { formatWindow } from "./describeAvailability";
 
 function parseForm(windowText: string) {
   return freeTimeFormSchema.safeParse({ windows: parseWindows(windowText), weekdays: [1] });
@@ -38,4 +40,13 @@ test("a malformed start does not also mark the end", () => {
 
 test("a window can last until midnight", () => {
   expect(parseForm("22:00-00:00").data?.windows).toEqual(parseWindows("22:00-23:59"));
+});
+
+test.each([
+  ["18:00-19:00", true, /^18:00–19:00$/],
+  ["18:00-19:00", false, /^6:00–7:00\sPM$/],
+  ["11:00-13:00", false, /^11:00\sAM–1:00\sPM$/],
+])("formats %s when uses24HourClock is %s", (windowText, uses24HourClock, expected) => {
+  const formatter = createFormatter({ locale: "en-US", uses24HourClock, firstWeekday: 0, weightUnit: "lb" });
+  expect(formatWindow(parseWindows(windowText)[0]!, formatter)).toMatch(expected);
 });

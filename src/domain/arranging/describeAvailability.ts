@@ -4,8 +4,11 @@ import { joinDetails } from "../text";
 import { listWindows } from "./availability";
 import type { TimeWindow } from "./intervals";
 
+/** Formats "18:00–19:00" or "6:00–7:00 PM": a day period that both ends share is written once. */
 export function formatWindow({ start, end }: TimeWindow, { formatTime }: Formatter): string {
-  return `${formatTime(start)}–${formatTime(end)}`;
+  const endText = formatTime(end);
+  const dayPeriod = /\D*$/.exec(endText)?.[0] ?? "";
+  return `${formatTime(start).replace(dayPeriod, "")}–${endText}`;
 }
 
 export function describeWindows(windows: TimeWindow[], formatter: Formatter): string {

@@ -1,6 +1,6 @@
 import type { LocalDate } from "../dates";
 import type { Arrangement } from "./acceptArrangement";
-import { getItemInterval, listOverlappingItems, type TimedItem } from "./dayItem";
+import { getItemInterval, isMovable, isTimed, listOverlappingItems, type TimedItem } from "./dayItem";
 import { listDateItems, type ArrangingContext } from "./listItems";
 
 export type Conflict = { date: LocalDate; item: TimedItem };
@@ -25,4 +25,16 @@ export function findConflict(
     if (item) return { date, item };
   }
   return null;
+}
+
+/** True when a plan change after arranging, such as a new meal, has left a stored time overlapping another task. */
+export function hasStalePlacement(context: ArrangingContext, date: LocalDate): boolean {
+  const items = listDateItems(context, date, {}).filter(isTimed);
+  return items
+    .filter((item) => isMovable(item) && item.durationMin !== null)
+    .some((item) =>
+      listOverlappingItems(items, getItemInterval(item)).some(
+        (other) => other !== item && (other.mode === "fixed" || other.durationMin !== null),
+      ),
+    );
 }

@@ -38,8 +38,8 @@ export function groupItems(items: DayItem[], windows: TimeWindow[]): ItemGroup[]
   }));
   const otherGroups: ItemGroup[] = [
     { type: "noFreeTime", items: ownItems.filter(hasNoFreeTime) },
-    { type: "outsideWindows", items: listWindowItems(ownItems, windows, null) },
     { type: "untimed", items: ownItems.filter((item) => !isTimed(item) && !hasNoFreeTime(item)) },
+    { type: "outsideWindows", items: listWindowItems(ownItems, windows, null) },
   ];
   return [...windowGroups, ...otherGroups.filter((group) => group.items.length > 0)];
 }

@@ -20,7 +20,7 @@ function buildDay(items: DayItem[], ...windowTexts: string[]): ArrangedDay {
 }
 
 function moveFirstItem(day: ArrangedDay, windowIndex: number, index: number) {
-  return moveItem(day, day.items[0]!, day.windows[windowIndex]!, index);
+  return moveItem(day, day.items[0]!, { window: day.windows[windowIndex]!, index });
 }
 
 test("moving within a window swaps the times", () => {
@@ -64,8 +64,9 @@ test("only the moves that fit are listed", () => {
 function assertForEveryMove(checkMove: (day: ArrangedDay, movedItems: DayItem[]) => void) {
   const property = fc.property(dayArbitrary, ({ items, windows }) => {
     const day = { windows, items: arrangeItems(items, windows) };
-    const moves = day.items.filter(isMovable).flatMap((item) => listMoves(day, item));
-    moves.forEach((move) => checkMove(day, move.items));
+    for (const item of day.items.filter(isMovable)) {
+      listMoves(day, item).forEach((move) => checkMove(day, moveItem(day, item, move)!));
+    }
   });
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 150 });
 }

@@ -51,29 +51,33 @@ export function clearItemTime(day: ArrangedDay, item: DayItem): DayItem[] {
   return day.windows.length === 0 ? items : pinDisplacedItems(items, day.windows);
 }
 
-/** Inserts `item` at `index` among the other items of `window`. Returns null when the window is too short. */
-export function moveItem(
-  day: ArrangedDay,
-  item: DayItem,
-  window: TimeWindow,
-  index: number,
-): DayItem[] | null {
+/** `index` counts the other items of `window`. */
+export type MoveTarget = { window: TimeWindow; index: number };
+
+function insertItem(day: ArrangedDay, item: DayItem, { window, index }: MoveTarget): DayItem[] | null {
   const items = removeFromWindow(day, item);
   const sequence: DayItem[] = listWindowItems(items, day.windows, window);
   sequence.splice(index, 0, { ...item, mode: "handPlaced" });
-  const packedItems = packWindow(items, window, sequence, isMovable);
-  return packedItems && pinDisplacedItems(packedItems, day.windows);
+  return packWindow(items, window, sequence, isMovable);
 }
 
-export type Move = { direction: "earlier" | "later" | "otherWindow"; window: TimeWindow; items: DayItem[] };
+/** Returns null when `item` does not fit at `target`. */
+export function moveItem(day: ArrangedDay, item: DayItem, target: MoveTarget): DayItem[] | null {
+  const items = insertItem(day, item, target);
+  return items && pinDisplacedItems(items, day.windows);
+}
+
+export type Move = MoveTarget & { direction: "earlier" | "later" | "otherWindow" };
 
 /** The moves that change the time of `item`: one step within its window, or into each window with room. */
 export function listMoves(day: ArrangedDay, item: DayItem): Move[] {
   function findMove(direction: Move["direction"], window: TimeWindow, indexes: number[]): Move[] {
-    const items = indexes
-      .map((index) => moveItem(day, item, window, index))
-      .find((result) => result?.some(({ key, time }) => key === item.key && time !== item.time));
-    return items ? [{ direction, window, items }] : [];
+    const move = indexes
+      .map((index) => ({ direction, window, index }))
+      .find((target) =>
+        insertItem(day, item, target)?.some(({ key, time }) => key === item.key && time !== item.time),
+      );
+    return move ? [move] : [];
   }
 
   return day.windows.flatMap((window) => {

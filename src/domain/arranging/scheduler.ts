@@ -74,14 +74,17 @@ function rankWindows(windows: TimeWindow[], repeats: DayItem[]): TimeWindow[] {
     .map(({ window }) => window);
 }
 
+function chooseTime(item: DayItem, otherItems: DayItem[], windows: TimeWindow[]): LocalTime | null {
+  for (const window of rankWindows(windows, listRepeats(item, otherItems))) {
+    const time = findEarliestTime(item, otherItems, window);
+    if (time !== null) return time;
+  }
+  return null;
+}
+
 function assignTimes(queue: DayItem[], pinnedItems: DayItem[], windows: TimeWindow[]): DayItem[] {
   const items = [...pinnedItems];
-  for (const item of queue) {
-    const time = rankWindows(windows, listRepeats(item, items))
-      .map((window) => findEarliestTime(item, items, window))
-      .find((candidate) => candidate !== null);
-    items.push({ ...item, time: time ?? null });
-  }
+  for (const item of queue) items.push({ ...item, time: chooseTime(item, items, windows) });
   return items;
 }
 
@@ -90,14 +93,20 @@ function assignTimes(queue: DayItem[], pinnedItems: DayItem[], windows: TimeWind
  * before it drops an exercise.
  */
 function sortByPriority(items: DayItem[]): DayItem[] {
-  const getKindRank = (item: DayItem): number => (item.kind === "exercise" ? 0 : 1);
-  const getRepeatIndex = (item: DayItem): number => listRepeats(item, items).indexOf(item);
-  return [...items].sort(
-    (first, second) =>
-      getKindRank(first) - getKindRank(second) ||
-      getRepeatIndex(first) - getRepeatIndex(second) ||
-      items.indexOf(first) - items.indexOf(second),
-  );
+  return items
+    .map((item, index) => ({
+      item,
+      index,
+      kindRank: item.kind === "exercise" ? 0 : 1,
+      repeatIndex: listRepeats(item, items).indexOf(item),
+    }))
+    .sort(
+      (first, second) =>
+        first.kindRank - second.kindRank ||
+        first.repeatIndex - second.repeatIndex ||
+        first.index - second.index,
+    )
+    .map(({ item }) => item);
 }
 
 function sortByDuration(items: DayItem[]): DayItem[] {
@@ -115,9 +124,12 @@ export function arrangeItems(items: DayItem[], windows: TimeWindow[]): DayItem[]
   const pinnedItems = items.filter((item) => item.mode !== "auto");
   const queue = sortByPriority(items.filter((item) => item.mode === "auto"));
   const byPriority = assignTimes(queue, pinnedItems, windows);
+  const unplacedCount = byPriority.filter(hasNoFreeTime).length;
+  if (unplacedCount === 0) return replaceItems(items, byPriority);
   // A short exercise can take the only window that a long walk fits in, so longest-first is tried too.
   const byDuration = assignTimes(sortByDuration(queue), pinnedItems, windows);
-  const fitsMoreByDuration =
-    byDuration.filter(hasNoFreeTime).length < byPriority.filter(hasNoFreeTime).length;
-  return replaceItems(items, fitsMoreByDuration ? byDuration : byPriority);
+  return replaceItems(
+    items,
+    byDuration.filter(hasNoFreeTime).length < unplacedCount ? byDuration : byPriority,
+  );
 }

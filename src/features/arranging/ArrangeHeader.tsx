@@ -8,12 +8,6 @@ import type { ArrangementScope } from "@/domain/arranging/acceptArrangement";
 import { addDays, type LocalDate } from "@/domain/dates";
 import type { ArrangementState } from "./useArrangement";
 
-const SCOPE_OPTIONS: ChoiceOption<ArrangementScope>[] = [
-  { value: "weekday", label: "Weekly" },
-  { value: "date", label: "This day only" },
-  { value: "week", label: "All week" },
-];
-
 type ArrangeHeaderProps = { state: ArrangementState; today: LocalDate; isManual: boolean };
 
 /** The previewed date, and the choice of the days that the arrangement applies to. */
@@ -21,11 +15,15 @@ export function ArrangeHeader({ state, today, isManual }: ArrangeHeaderProps): R
   const { formatDate } = useFormatter();
   const { date, scope } = state.arrangement;
   const weekdayName = formatDate(date, "weekdayLong");
-  const scopeHints: Record<ArrangementScope, string> = {
-    weekday: `Holds for every ${weekdayName} from now on.`,
-    date: `Holds only for ${formatDate(date, "full")}.`,
-    week: "Holds for all seven days. The arrows show each.",
-  };
+  const scopeOptions: (ChoiceOption<ArrangementScope> & { hint: string })[] = [
+    {
+      value: "weekday",
+      label: `Every ${formatDate(date, "weekdayShort")}`,
+      hint: `For every ${weekdayName} from now on.`,
+    },
+    { value: "date", label: "This day", hint: `For ${formatDate(date, "full")} only.` },
+    { value: "week", label: "All week", hint: "Plans all seven days, for every week from now on." },
+  ];
   return (
     <>
       <View className="gap-4">
@@ -56,8 +54,8 @@ export function ArrangeHeader({ state, today, isManual }: ArrangeHeaderProps): R
       <Choice
         label="Days this plan is for"
         isLabelHidden
-        options={SCOPE_OPTIONS}
-        hint={scopeHints[scope]}
+        options={scopeOptions}
+        hint={scopeOptions.find(({ value }) => value === scope)?.hint}
         value={scope}
         onChange={state.selectScope}
       />

@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { useFormatter } from "@/components/FormatterContext";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { showToast } from "@/components/ui/Toast";
 import { isMovable, type DayItem } from "@/domain/arranging/dayItem";
-import { formatWindow } from "@/domain/arranging/describeAvailability";
 import { groupItems, type ItemGroup } from "@/domain/arranging/groupItems";
 import { clearItemTime, moveItem } from "@/domain/arranging/moveItem";
 import { SortableList } from "../sortable/SortableList";
@@ -29,7 +27,6 @@ export function DayPreview({
   state: ArrangementState;
   isManual: boolean;
 }): ReactElement {
-  const formatter = useFormatter();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const { day, editItems } = state;
   const rows = groupItems(day.items, day.windows).flatMap(listGroupRows);
@@ -37,9 +34,9 @@ export function DayPreview({
 
   function dropItem(item: DayItem, group: ItemGroup, index: number): void {
     if (group.type === "window") {
-      const items = moveItem(day, item, group.window, index);
+      const items = moveItem(day, item, { window: group.window, index });
       if (items) editItems(items);
-      else showToast({ message: `That doesn't fit there in ${formatWindow(group.window, formatter)}.` });
+      else showToast({ message: `There isn't enough free time there for ${item.title}.` });
     } else if (group.type === "outsideWindows") {
       setSelectedKey(item.key);
     } else if (group.type === "untimed" || item.time !== null) {
@@ -62,7 +59,7 @@ export function DayPreview({
   if (rows.length === 0)
     return <EmptyState icon="calendar-blank-outline" message="Nothing is planned for this day." />;
   return (
-    <View className="-mt-16">
+    <View className="-mt-12">
       {isManual ? (
         rows.map((row) => renderRow(row, null))
       ) : (

@@ -9,7 +9,7 @@ import { Toggle } from "@/components/ui/Toggle";
 import { hasNoFreeTime, type DayItem } from "@/domain/arranging/dayItem";
 import { formatWindow } from "@/domain/arranging/describeAvailability";
 import type { Conflict } from "@/domain/arranging/findConflict";
-import { clearItemTime, listMoves, type ArrangedDay, type Move } from "@/domain/arranging/moveItem";
+import { clearItemTime, listMoves, moveItem, type ArrangedDay, type Move } from "@/domain/arranging/moveItem";
 import type { Formatter } from "@/domain/formatter";
 import { timeSchema } from "@/domain/records/fields";
 import { Field } from "../forms/Field";
@@ -17,25 +17,31 @@ import { FormSheet } from "../forms/FormContainers";
 import { useAppForm } from "../forms/useAppForm";
 import type { ArrangementState } from "./useArrangement";
 
-/** A one-tap change, with the items that it results in. */
-type Shortcut = { title: string; icon: IconName; items: DayItem[] };
+type Shortcut = { title: string; icon: IconName; getEditedItems: () => DayItem[] };
 
-function createMoveShortcut({ direction, window, items }: Move, formatter: Formatter): Shortcut {
-  if (direction === "earlier") return { title: "Move earlier", icon: "arrow-up", items };
-  if (direction === "later") return { title: "Move later", icon: "arrow-down", items };
-  return { title: `Move to ${formatWindow(window, formatter)}`, icon: "arrow-right", items };
+function describeMove({ direction, window }: Move, formatter: Formatter): Pick<Shortcut, "title" | "icon"> {
+  if (direction === "earlier") return { title: "Move earlier", icon: "arrow-up" };
+  if (direction === "later") return { title: "Move later", icon: "arrow-down" };
+  return { title: `Move to ${formatWindow(window, formatter)}`, icon: "arrow-right" };
 }
 
 function listShortcuts(day: ArrangedDay, item: DayItem, isManual: boolean, formatter: Formatter): Shortcut[] {
-  const shortcuts = listMoves(day, item).map((move) => createMoveShortcut(move, formatter));
+  const shortcuts: Shortcut[] = listMoves(day, item).map((move) => ({
+    ...describeMove(move, formatter),
+    getEditedItems: () => moveItem(day, item, move) ?? day.items,
+  }));
   if (!isManual && item.mode === "handPlaced" && item.durationMin !== null) {
-    shortcuts.push({ title: "Find a time for me", icon: "auto-fix", items: [{ ...item, mode: "auto" }] });
+    shortcuts.push({
+      title: "Find a time for me",
+      icon: "auto-fix",
+      getEditedItems: () => [{ ...item, mode: "auto" }],
+    });
   }
   if (item.time !== null || hasNoFreeTime(item)) {
     shortcuts.push({
       title: "Do it any time",
       icon: "clock-remove-outline",
-      items: clearItemTime(day, item),
+      getEditedItems: () => clearItemTime(day, item),
     });
   }
   return shortcuts;
@@ -66,8 +72,8 @@ export function ItemTimeSheet({ state, item, isManual, onClose }: ItemTimeSheetP
     },
   });
 
-  function applyShortcut({ items }: Shortcut): void {
-    state.editItems(items);
+  function applyShortcut(shortcut: Shortcut): void {
+    state.editItems(shortcut.getEditedItems());
     onClose();
   }
 

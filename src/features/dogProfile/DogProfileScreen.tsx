@@ -11,6 +11,7 @@ import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
 import { useToday } from "@/device/clock";
 import { formatAge } from "@/domain/dogProfile/age";
+import { isSafetyCardEmpty } from "@/domain/dogProfile/safetyCard";
 import { formatWeightAmount } from "@/domain/dogProfile/weight";
 import type { Dog } from "@/domain/records/dog";
 import { useCurrentUser } from "../account/CurrentUserContext";
@@ -44,7 +45,7 @@ function ProfileSummary({ dog }: { dog: Dog }): ReactElement {
 }
 
 function SafetySection({ dog, onEdit }: { dog: Dog; onEdit?: () => void }): ReactElement {
-  const isEmpty = Object.values(dog.safety).every((text) => text === "");
+  const isEmpty = isSafetyCardEmpty(dog.safety);
   return (
     <Section title="Safety card">
       {isEmpty && <Text color="soft">No triggers, equipment or vet noted yet.</Text>}
@@ -54,7 +55,7 @@ function SafetySection({ dog, onEdit }: { dog: Dog; onEdit?: () => void }): Reac
   );
 }
 
-function DogProfile({ dog }: { dog: Dog }): ReactElement {
+function ProfileDetails({ dog }: { dog: Dog }): ReactElement {
   const { userId } = useCurrentUser();
   const { data: plan, status } = usePlan(dog.id);
   const isOwner = dog.ownerId === userId;
@@ -83,5 +84,5 @@ function DogProfile({ dog }: { dog: Dog }): ReactElement {
 }
 
 export function DogProfileScreen(): ReactElement {
-  return <DogRoute title={TITLE}>{(dog) => <DogProfile dog={dog} />}</DogRoute>;
+  return <DogRoute title={TITLE}>{(dog) => <ProfileDetails dog={dog} />}</DogRoute>;
 }

@@ -24,6 +24,8 @@ export function NewDogScreen(): ReactElement {
   const { dogs, selectDog } = useDogSelection();
   const householdTimezone = dogs.find((dog) => dog.ownerId === userId)?.timezone ?? userProfile.timezone;
   const [dogId] = useState(createId);
+  // The new dog reaches `dogs` before this screen closes.
+  const otherDogs = dogs.filter(({ id }) => id !== dogId);
   const [initialStarterItems] = useState(createStarterItems);
   const form = useAppForm({
     schema: z.object({
@@ -43,7 +45,7 @@ export function NewDogScreen(): ReactElement {
   });
   return (
     <FormScreen title="Add your dog" form={form} submitLabel="Add dog">
-      {account.planTier === "free" && hasReachedFreeDogLimit(dogs, userId) && (
+      {account.planTier === "free" && hasReachedFreeDogLimit(otherDogs, userId) && (
         <Banner message="The free plan covers one dog of your own. More come with Pro." />
       )}
       <FormProvider {...form}>

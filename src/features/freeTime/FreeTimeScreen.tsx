@@ -1,13 +1,16 @@
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useFormatter } from "@/components/FormatterContext";
 import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
 import { LoadState } from "@/components/ui/LoadState";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
+import { useToday } from "@/device/clock";
 import { listWindows } from "@/domain/arranging/availability";
 import { describeWindows } from "@/domain/arranging/describeAvailability";
 import type { Dog } from "@/domain/records/dog";
@@ -81,8 +84,14 @@ function FreeTimeSettings({ dog, availability }: { dog: Dog; availability: Avail
 
 function FreeTime({ dog }: { dog: Dog }): ReactElement {
   const { data: availability, status } = useAvailability(dog);
+  const isOwner = useCurrentUser().userId === dog.ownerId;
+  const today = useToday(dog.timezone);
+  // New free time changes no task until the owner accepts an arrangement.
+  const footer = isOwner && !availability.isManual && availability.windows.length > 0 && (
+    <Button label="Arrange my day" onPress={() => router.dismissTo(routes.arrangeDay(dog.id, today))} />
+  );
   return (
-    <Screen title={TITLE} backHref={routes.plan}>
+    <Screen title={TITLE} backHref={routes.plan} footer={footer}>
       <LoadState status={status} />
       {status === "ready" && <FreeTimeSettings dog={dog} availability={availability} />}
     </Screen>

@@ -20,7 +20,7 @@ import { RemovableFields } from "../routine/RemovableFields";
 import { useSaveAvailability } from "./availabilityData";
 
 /** Wide enough for "12:30 PM" and the clock button; on a narrow phone the two fields wrap. */
-const TIME_FIELD_STYLE = { flexGrow: 1, flexBasis: 138 };
+const TIME_FIELD_STYLE = { flexGrow: 1, flexBasis: 144 };
 
 const WINDOW_FIELDS = [
   { name: "start", label: "From" },
@@ -49,7 +49,11 @@ export function FreeTimeSheet({ dog, availability, weekday, onClose }: FreeTimeS
           removeLabel={`Remove free time ${index + 1}`}
           onRemove={() => remove(index)}
         >
-          <View role="group" aria-label={`Free time ${index + 1}`} className="flex-row flex-wrap gap-8">
+          <View
+            role="group"
+            aria-label={`Free time ${index + 1}`}
+            className="flex-row flex-wrap gap-x-4 gap-y-8"
+          >
             {WINDOW_FIELDS.map(({ name, label }) => (
               <View key={name} style={TIME_FIELD_STYLE}>
                 <Field form={form} name={`windows.${index}.${name}`}>

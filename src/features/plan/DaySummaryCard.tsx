@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useToday } from "@/device/clock";
+import { hasStalePlacement } from "@/domain/arranging/findConflict";
 import { planTasks } from "@/domain/day/planTasks";
 import type { Dog } from "@/domain/records/dog";
 import type { Plan } from "@/domain/records/plan";
@@ -7,11 +8,12 @@ import type { Task } from "@/domain/records/task";
 import { routes } from "@/domain/routes";
 import { formatCount, joinDetails } from "@/domain/text";
 import { useCurrentUser } from "../account/CurrentUserContext";
+import { useArrangingContext } from "../arranging/useArrangingContext";
 import { useAvailability } from "../freeTime/availabilityData";
 import { HeroCard } from "../trainerHome/HeroCard";
 
 function describeTasks(tasks: Task[]): string {
-  if (tasks.length === 0) return "Meals, walks and practice show up here.";
+  if (tasks.length === 0) return "The day is wide open.";
   const practiceMin = tasks
     .filter(({ kind }) => kind === "exercise")
     .reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0);
@@ -25,7 +27,9 @@ function describeTasks(tasks: Task[]): string {
 export function DaySummaryCard({ dog, plan }: { dog: Dog; plan: Plan }): ReactElement {
   const isOwner = useCurrentUser().userId === dog.ownerId;
   const today = useToday(dog.timezone);
+  const { context } = useArrangingContext(dog);
   const { isManual } = useAvailability(dog).data;
+  const hasOverlap = context !== null && hasStalePlacement(context, today);
   const tasks = planTasks(plan, today);
   const isPlanEmpty = plan.routineItems.length === 0 && plan.assignments.length === 0;
   const ownerAction = isPlanEmpty
@@ -35,7 +39,7 @@ export function DaySummaryCard({ dog, plan }: { dog: Dog; plan: Plan }): ReactEl
     <HeroCard
       overline={plan.schedule.restDates.includes(today) ? "Today is a rest day" : "Today"}
       title={tasks.length === 0 ? "Nothing planned" : formatCount(tasks.length, "task")}
-      detail={describeTasks(tasks)}
+      detail={hasOverlap ? "The plan changed, and some times now overlap." : describeTasks(tasks)}
       action={isOwner ? ownerAction : undefined}
     />
   );

@@ -15,7 +15,7 @@ import { DaySummaryCard } from "./DaySummaryCard";
 import { RestDaysSection } from "./RestDaysSection";
 import { TrainingSection } from "./TrainingSection";
 
-function DogPlan({ dog }: { dog: Dog }): ReactElement {
+function PlanSections({ dog }: { dog: Dog }): ReactElement {
   const { data: plan, status } = usePlan(dog.id);
   return (
     <DogTabScreen overline="The plan for" title={dog.name}>
@@ -29,7 +29,7 @@ function DogPlan({ dog }: { dog: Dog }): ReactElement {
               <Row
                 icon="dog"
                 title="Profile and safety card"
-                subtitle="Age, weight, triggers and the vet"
+                subtitle="Age, weight, triggers, vet"
                 onPress={() => router.push(routes.dogProfile(dog.id))}
               />
             </View>
@@ -45,5 +45,5 @@ function DogPlan({ dog }: { dog: Dog }): ReactElement {
 }
 
 export function PlanScreen(): ReactElement {
-  return <FamilyTab title="Plan">{(dog) => <DogPlan key={dog.id} dog={dog} />}</FamilyTab>;
+  return <FamilyTab title="Plan">{(dog) => <PlanSections key={dog.id} dog={dog} />}</FamilyTab>;
 }

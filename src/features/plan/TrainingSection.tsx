@@ -13,25 +13,22 @@ import { queryRecaps } from "@/domain/queries/sessions";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
 import { routes } from "@/domain/routes";
-import { formatFrequency, getFirstName, joinDetails } from "@/domain/text";
+import { getFirstName } from "@/domain/text";
 import { listRunningAssignments } from "@/domain/training/assignments";
+import { formatSchedule } from "@/domain/training/formatSchedule";
 import { sortByTitle } from "@/domain/training/sortByTitle";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { UnreadMessagePill } from "../questions/UnreadMessagePill";
 import { NextSessionRow } from "../sessions/NextSessionRow";
 
 function ExerciseRow({ dog, assignment }: { dog: Dog; assignment: Assignment }): ReactElement {
-  const { formatWeekdays } = useFormatter();
-  const { id, kind, title, frequencyPerDay, durationMin, daysOfWeek } = assignment;
+  const formatter = useFormatter();
+  const { id, kind, title } = assignment;
   return (
     <Row
       icon={TASK_KINDS[kind].icon}
       title={title}
-      subtitle={joinDetails([
-        formatFrequency(frequencyPerDay),
-        kind === "exercise" && `${durationMin} min`,
-        formatWeekdays(daysOfWeek),
-      ])}
+      subtitle={formatSchedule(assignment, formatter, { hasDuration: kind === "exercise" })}
       onPress={() => router.push(routes.exercise(dog.id, id))}
     >
       {dog.trainerId !== null && <UnreadMessagePill dogId={dog.id} assignmentId={id} />}
@@ -45,13 +42,13 @@ function SelfTrainingRows({ dog }: { dog: Dog }): ReactElement {
       <Row
         icon="school-outline"
         title={`Train ${dog.name} yourself`}
-        subtitle="Pick exercises, set levels and milestones"
+        subtitle="Exercises, levels, milestones"
         onPress={() => router.push(routes.dogTraining(dog.id))}
       />
       <Row
         icon="book-open-variant"
         title="My library"
-        subtitle="Starter exercises, your own and handouts"
+        subtitle="Starter exercises and your own"
         onPress={() => router.push(routes.library)}
       />
     </>
@@ -66,7 +63,7 @@ function RecapsRow({ dog }: { dog: Dog }): ReactElement | null {
     <Row
       icon="text-box-outline"
       title="Session recaps"
-      subtitle="What you covered and what comes next"
+      subtitle="What you covered together"
       onPress={() => router.push(routes.recaps(dog.id))}
     />
   );
