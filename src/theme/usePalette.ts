@@ -1,7 +1,20 @@
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 import { palettes, type Palette } from "./colors";
+
+function subscribeToColorScheme(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** react-native-web's own hook resubscribes on each render and misses a change when a parent renders first. */
+export function useColorSchemeName(): "light" | "dark" {
+  return useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme) === "dark"
+    ? "dark"
+    : "light";
+}
 
 /** Color values for props that cannot take a class name, such as SVG fills. */
 export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? palettes.dark : palettes.light;
+  return palettes[useColorSchemeName()];
 }

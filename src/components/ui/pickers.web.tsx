@@ -1,10 +1,11 @@
 import { useRef, type ReactElement } from "react";
-import { useColorScheme, View } from "react-native";
+import { View } from "react-native";
+import { useColorSchemeName } from "@/theme/usePalette";
 import { IconButton } from "./IconButton";
 import type { PickerProps } from "./pickerProps";
 
 export function DateInput({ label, value, onChange }: Omit<PickerProps, "mode">): ReactElement {
-  const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const colorScheme = useColorSchemeName();
   return (
     <input
       type="date"
