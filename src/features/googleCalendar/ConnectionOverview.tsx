@@ -43,14 +43,14 @@ export function ConnectionOverview({ status }: { status: ConnectionStatus }): Re
       </Card>
       <View>
         <Row
-          icon="calendar-export-outline"
+          icon="arrow-top-right"
           title="Bookings go to Google"
           subtitle="Book, move or cancel here and the event follows."
         />
         <Row
-          icon="calendar-import-outline"
+          icon="arrow-bottom-left"
           title="Changes come back"
-          subtitle="Move or delete an event there. The session follows in minutes, and the family is told."
+          subtitle="Move or delete an event there and the family hears in minutes."
         />
         <Row
           icon="lock-outline"

@@ -1,36 +1,26 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { FlatList } from "react-native";
-import { RecencyLabel } from "@/components/RecencyLabel";
-import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import type { IconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { LoadState } from "@/components/ui/LoadState";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { SCREEN_CONTENT_STYLE } from "@/components/ui/ScreenFrame";
-import type { Tone } from "@/components/ui/tones";
 import { usePagedQuery } from "@/data/usePagedQuery";
 import { queryLatestNotices } from "@/domain/queries/notices";
-import type { NoticeKind } from "@/domain/records/user";
 import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useRecentTime } from "../account/useRecentTime";
+import { NoticeRow } from "./NoticeRow";
 import { useMarkNoticesRead } from "./useMarkNoticesRead";
 import { useOpenNotice } from "./useOpenNotice";
 
 const PAGE_SIZE = 20;
 
-const AVATARS_BY_KIND: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
-  message: { icon: "message-text-outline", tone: "neutral" },
-  recap: { icon: "text-box-check-outline", tone: "good" },
-  session: { icon: "calendar-blank-outline", tone: "neutral" },
-  flag: { icon: "flag-outline", tone: "caution" },
-  doubleDose: { icon: "pill", tone: "caution" },
-  household: { icon: "account-group-outline", tone: "neutral" },
-};
+function openNotificationSettings(): void {
+  router.push(routes.notificationSettings);
+}
 
 export function NoticesScreen(): ReactElement {
   const { userId } = useCurrentUser();
@@ -52,7 +42,7 @@ export function NoticesScreen(): ReactElement {
           icon="tune-variant"
           label="Notification settings"
           variant="plain"
-          onPress={() => router.push(routes.notificationSettings)}
+          onPress={openNotificationSettings}
         />
       }
     >
@@ -61,17 +51,10 @@ export function NoticesScreen(): ReactElement {
         initialNumToRender={10}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         renderItem={({ item: notice }) => (
-          <Row
-            testID="notice"
-            leading={<Avatar {...AVATARS_BY_KIND[notice.kind]} />}
-            title={notice.title}
-            subtitle={notice.body}
-            trailing={
-              <RecencyLabel
-                timeLabel={formatRecentTime(notice.createdAt)}
-                isUnread={notice.createdAt > initialReadAt}
-              />
-            }
+          <NoticeRow
+            notice={notice}
+            timeLabel={formatRecentTime(notice.createdAt)}
+            isUnread={notice.createdAt > initialReadAt}
             onPress={() => openNotice(notice)}
           />
         )}
@@ -80,6 +63,11 @@ export function NoticesScreen(): ReactElement {
             <EmptyState
               icon="bell-outline"
               message="Nothing yet. Messages, sessions and household news will show up here."
+              action={{
+                label: "Choose notifications",
+                variant: "secondary",
+                onPress: openNotificationSettings,
+              }}
             />
           ) : (
             <LoadState status={notices.status} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { RecencyLabel } from "@/components/RecencyLabel";
 import { Avatar } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import type { InboxEntry } from "@/domain/questions/inbox";
 import { getAuthorLabel } from "@/domain/questions/messages";
 import { routes } from "@/domain/routes";
@@ -20,10 +21,16 @@ export function InboxRow({ summary, threadId, lastMessageAt }: InboxEntry): Reac
     <Row
       testID="inbox-thread"
       leading={<Avatar name={summary.dogName} />}
-      title={joinDetails([summary.dogName, thread?.title])}
-      subtitle={preview ?? summary.householdName}
+      title={summary.dogName}
       trailing={<RecencyLabel timeLabel={formatRecentTime(lastMessageAt)} isUnread={isUnread} />}
       onPress={() => router.push(routes.questionThread(summary.id, threadId))}
-    />
+    >
+      <Text variant="detail" color="faint" numberOfLines={1}>
+        {joinDetails([thread?.title, summary.householdName])}
+      </Text>
+      <Text variant="detail" color="soft" numberOfLines={2}>
+        {preview}
+      </Text>
+    </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { SectionList, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
@@ -8,6 +9,7 @@ import { SCREEN_CONTENT_STYLE } from "@/components/ui/ScreenFrame";
 import { Heading, Text } from "@/components/ui/Text";
 import { buildInbox } from "@/domain/questions/inbox";
 import { getThreadKey } from "@/domain/questions/messages";
+import { routes } from "@/domain/routes";
 import { useClientSummaries } from "../trainerHome/useClientSummaries";
 import { InboxRow } from "./InboxRow";
 
@@ -47,6 +49,11 @@ export function InboxScreen(): ReactElement {
             <EmptyState
               icon="message-text-outline"
               message="No questions yet. When a family asks about an exercise, it shows up here."
+              action={{
+                label: "See your clients",
+                variant: "secondary",
+                onPress: () => router.dismissTo(routes.clients),
+              }}
             />
           ) : (
             <LoadState status={summaries.status} />

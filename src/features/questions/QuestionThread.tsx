@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { LoadState } from "@/components/ui/LoadState";
 import { Section } from "@/components/ui/Section";
@@ -14,14 +15,19 @@ import { MessageBubble } from "./MessageBubble";
 import { MessageComposer } from "./MessageComposer";
 import { useMarkThreadRead } from "./useMarkThreadRead";
 
-/** Few enough that the newest message and the composer fit on a phone without scrolling far. */
+/** Keeps the composer near the exercise's steps. */
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 20;
 
-type QuestionThreadProps = { dog: Dog; assignment: Pick<Assignment, "id" | "title"> };
+type QuestionThreadProps = {
+  dog: Dog;
+  assignment: Pick<Assignment, "id" | "title">;
+  /** When given, it is scrolled to its end each time the newest message changes. */
+  scrollView?: ScrollView | null;
+};
 
 /** An exercise's live thread as a Section. Renders nothing when it is empty and the user has nobody to ask. */
-export function QuestionThread({ dog, assignment }: QuestionThreadProps): ReactElement | null {
+export function QuestionThread({ dog, assignment, scrollView }: QuestionThreadProps): ReactElement | null {
   const { userId } = useCurrentUser();
   const formatRecentTime = useRecentTime();
   const messages = usePagedQuery((limit) => queryLatestMessages(dog.id, assignment.id, limit), {
@@ -32,6 +38,12 @@ export function QuestionThread({ dog, assignment }: QuestionThreadProps): ReactE
   });
   const initialReadAt = useMarkThreadRead(getThreadKey(dog.id, assignment.id), messages.data);
   const hasRecipients = listMessageRecipientIds(dog, userId).length > 0;
+  const newestMessageId = messages.data[0]?.id;
+
+  useEffect(() => {
+    if (newestMessageId !== undefined) scrollView?.scrollToEnd({ animated: false });
+  }, [newestMessageId, scrollView]);
+
   if (!hasRecipients && messages.data.length === 0) return null;
 
   return (

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadState } from "@/components/ui/LoadState";
 import { Row } from "@/components/ui/Row";
@@ -19,7 +20,9 @@ function describeCurrentStep({ steps, currentStepIndex }: Assignment): string | 
   return step && `On step ${currentStepIndex + 1}: ${step}`;
 }
 
-function ThreadContent({ dog, threadId }: { dog: Dog; threadId: string | null }): ReactElement {
+type ThreadContentProps = { dog: Dog; threadId: string | null; scrollView: ScrollView | null };
+
+function ThreadContent({ dog, threadId, scrollView }: ThreadContentProps): ReactElement {
   const assignmentResult = useDocument(collections.assignments(dog.id), threadId, { keepOffline: true });
   const threadResult = useDocument(collections.threads(dog.id), threadId);
   const assignment = assignmentResult.data;
@@ -39,7 +42,7 @@ function ThreadContent({ dog, threadId }: { dog: Dog; threadId: string | null })
         subtitle={assignment ? describeCurrentStep(assignment) : "No longer in the plan"}
         onPress={assignment ? () => router.push(routes.exercise(dog.id, assignment.id)) : undefined}
       />
-      <QuestionThread dog={dog} assignment={topic} />
+      <QuestionThread dog={dog} assignment={topic} scrollView={scrollView} />
     </>
   );
 }
@@ -47,11 +50,16 @@ function ThreadContent({ dog, threadId }: { dog: Dog; threadId: string | null })
 /** A thread without the exercise's steps above it, as the inbox and notices open it. */
 export function ThreadScreen(): ReactElement {
   const { threadId } = useLocalSearchParams<{ threadId: string }>();
+  const [scrollView, setScrollView] = useState<ScrollView | null>(null);
   return (
     <DogRoute title="Questions">
       {(dog) => (
-        <Screen title={dog.name}>
-          <ThreadContent dog={dog} threadId={idSchema.safeParse(threadId).data ?? null} />
+        <Screen title={dog.name} scrollRef={setScrollView}>
+          <ThreadContent
+            dog={dog}
+            threadId={idSchema.safeParse(threadId).data ?? null}
+            scrollView={scrollView}
+          />
         </Screen>
       )}
     </DogRoute>
