@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
-import { ErrorBanner } from "@/components/ui/Banner";
+import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { Sheet, type SheetProps } from "@/components/ui/Sheet";
-import { DiscardGuard, DiscardSheet } from "./DiscardGuard";
+import { DiscardGuard } from "./DiscardGuard";
 import type { FormStatus } from "./useAppForm";
 
 type SubmitProps = { form: FormStatus; submitLabel: string };
@@ -38,27 +38,40 @@ export function FormScreen({
   );
 }
 
-/** A sheet with a submit button, the submit error and the discard question. */
+type FormSheetProps = SheetProps &
+  SubmitProps & {
+    /** Hides the submit button while the sheet shows a step before its form. */
+    isSubmitHidden?: boolean;
+  };
+
+/** A sheet with a submit button, the submit error and the discard question, which takes the button's place. */
 export function FormSheet({
   form,
   submitLabel,
+  isSubmitHidden = false,
   footer,
   title,
   onClose,
   children,
-}: SheetProps & SubmitProps): ReactElement {
+}: FormSheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const submitFooter = !isSubmitHidden && (
+    <SubmitFooter form={form} submitLabel={submitLabel} footer={footer} />
+  );
+  const discardFooter = (
+    <>
+      <Banner tone="caution" message="Discard your changes?" />
+      <Button label="Discard" variant="danger" onPress={onClose} />
+      <Button label="Keep editing" variant="secondary" onPress={() => setIsConfirmingDiscard(false)} />
+    </>
+  );
   return (
     <Sheet
       title={title}
       onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<SubmitFooter form={form} submitLabel={submitLabel} footer={footer} />}
+      footer={isConfirmingDiscard ? discardFooter : submitFooter}
     >
       {children}
-      {/* iOS presents a second modal only from inside the first. */}
-      {isConfirmingDiscard && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
     </Sheet>
   );
 }
