@@ -2,13 +2,13 @@ import { onDocumentWritten } from "firebase-functions/firestore";
 import { collections } from "@/domain/collections";
 import type { Area } from "../core/area";
 import { onDogRecordCreated } from "../core/triggers";
-import { bookSession, cancelSession, moveSession } from "./bookingHandlers";
+import { bookSession, cancelSession, moveSession, recordUnbookedSession } from "./bookingHandlers";
 import { closeClientWork } from "./closeClientWork";
 import { markFlagsSeen } from "./markFlagsSeen";
 import { updateLogFlag, updateQuickEntryFlag } from "./updateFlags";
 
 export const sessionsArea: Area = {
-  handlers: [bookSession, moveSession, cancelSession, markFlagsSeen],
+  handlers: [bookSession, recordUnbookedSession, moveSession, cancelSession, markFlagsSeen],
   createFunctions: () => ({
     updateLogFlag: onDogRecordCreated(collections.logs, (dogId, log) =>
       updateLogFlag(dogId, log, Date.now()),

@@ -3,7 +3,6 @@ import { ActivityIndicator } from "react-native";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { LoadState } from "@/components/ui/LoadState";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
@@ -82,20 +81,16 @@ export function NotesStep({ writeUp }: { writeUp: WriteUp }): ReactElement {
         />
       )}
       <VoiceNoteCard sessionId={sessionId} recorder={recorder} />
-      {notes.isLoading ? (
-        <LoadState status="loading" />
-      ) : (
-        <TextField
-          label="Notes"
-          hint="Saved as you type. Only you can see them."
-          multiline
-          style={LONG_TEXT_STYLE}
-          value={notes.value}
-          error={notes.error}
-          onChange={notes.setValue}
-          onBlur={notes.flush}
-        />
-      )}
+      <TextField
+        label="Notes"
+        hint="Saved as you type. Only you can see them."
+        multiline
+        style={LONG_TEXT_STYLE}
+        value={notes.value}
+        error={notes.error}
+        onChange={notes.setValue}
+        onBlur={notes.flush}
+      />
       {hasAssistant && <CreditsLeft />}
     </>
   );

@@ -20,11 +20,13 @@ export function WriteUpScreen(): ReactElement {
     if (session && session.id === unbookedSessionId) setUnbookedSessionId(undefined);
   }, [session, unbookedSessionId, setUnbookedSessionId]);
 
-  if (status === "loading" || summaryStatus === "loading")
-    return <SessionFallback title="Session notes" status="loading" />;
+  if (summaryStatus !== "ready") return <SessionFallback title="Session notes" status={summaryStatus} />;
   if (session && (session.status === "cancelled" || !summary))
     return <Redirect href={routes.session(sessionId)} />;
-  if (!summary || !isValidId) return <SessionFallback title="Session notes" status={status} />;
+  // Notes open without waiting for the server, because a visit often ends where the signal is poor.
+  const isAwaitingRecap = session?.status === "done" && !draft;
+  if (!summary || !isValidId || isAwaitingRecap)
+    return <SessionFallback title="Session notes" status={status} />;
 
   const writeUp = { sessionId, summary, session, draft };
   if (draft?.state === "confirmed") return <ConfirmedStep writeUp={writeUp} draft={draft} />;

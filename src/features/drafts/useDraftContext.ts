@@ -1,4 +1,4 @@
-import { useDocuments, useQuery } from "@/data/useQuery";
+import { useDocuments } from "@/data/useQuery";
 import { useNowMs, useToday } from "@/device/clock";
 import { listNamedElementIds, type DraftContext } from "@/domain/coaching/resolveDraft";
 import { collections } from "@/domain/collections";
@@ -6,6 +6,7 @@ import { combineStatuses, type LoadStatus } from "@/domain/loadStatus";
 import type { SkillLevel, Summary } from "@/domain/records/progress";
 import type { DraftContent } from "@/domain/records/session";
 import { useCurrentUser } from "../account/CurrentUserContext";
+import { useSkillProgress } from "../progress/useSkillProgress";
 import { useAssignments } from "../training/useAssignments";
 
 export type ReviewContext = DraftContext & {
@@ -19,17 +20,20 @@ export type ReviewContext = DraftContext & {
 export function useDraftContext(summary: Summary, content: DraftContent): ReviewContext {
   const { userId } = useCurrentUser();
   const assignments = useAssignments(summary.id);
-  const skillLevels = useQuery({ collection: collections.skillLevels(summary.id) });
+  const progress = useSkillProgress(summary.id);
   const elementIds = listNamedElementIds(content);
-  const elements = useDocuments(elementIds.map((id) => ({ collection: collections.elements(userId), id })));
+  const elements = useDocuments(
+    elementIds.map((id) => ({ collection: collections.elements(userId), id })),
+    { keepOffline: true },
+  );
   return {
     authorId: userId,
     today: useToday(summary.timezone),
     nowMs: useNowMs(),
     elements: elements.flatMap(({ data }) => data ?? []),
     assignments: assignments.data,
-    skillLevels: skillLevels.data,
-    status: combineStatuses(assignments, skillLevels),
+    skillLevels: progress.skills,
+    status: combineStatuses(assignments, progress),
     loadingElementIds: elementIds.filter((_, index) => elements[index]?.status !== "ready"),
   };
 }

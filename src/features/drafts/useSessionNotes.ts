@@ -6,11 +6,11 @@ import { bodySchema } from "@/domain/records/fields";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useAutosave, type Autosave } from "./useAutosave";
 
-export type SessionNotes = Autosave<string> & { isLoading: boolean; error: string | undefined };
+export type SessionNotes = Autosave<string> & { error: string | undefined };
 
 export function useSessionNotes(sessionId: string): SessionNotes {
   const collection = collections.sessionNotes(useCurrentUser().userId);
-  const { data: storedNotes, status } = useDocument(collection, sessionId, { keepOffline: true });
+  const { data: storedNotes } = useDocument(collection, sessionId, { keepOffline: true });
   const notes = useAutosave(storedNotes?.text ?? "", (text) =>
     // While the field reports that the text is too long, the part that fits is still saved.
     saveRecord(
@@ -20,5 +20,5 @@ export function useSessionNotes(sessionId: string): SessionNotes {
     ),
   );
   const error = bodySchema.safeParse(notes.value).error?.issues[0]?.message;
-  return { ...notes, isLoading: status === "loading", error };
+  return { ...notes, error };
 }

@@ -97,7 +97,7 @@ export function SessionsScreen(): ReactElement {
           />
           {isCurrentWeek ? (
             <Text variant="detail" color="faint">
-              {status === "ready" ? `${formatCount(sessions.length, "session")} this week` : "This week"}
+              {sessions.length > 0 ? `${formatCount(sessions.length, "session")} this week` : "This week"}
             </Text>
           ) : (
             <Button label="Back to today" variant="plain" isCompact onPress={() => setPickedDate(null)} />

@@ -1,6 +1,10 @@
 import { useCallback } from "react";
+import { useSelector } from "react-redux";
+import type { AccountState } from "@/data/store";
 import { useLocalValue } from "@/data/useLocalValue";
 import { eraseRecording } from "@/device/recordingStore";
+
+const DURATION_KEY_PREFIX = "voiceNoteDurationMs:";
 
 export type VoiceNote = {
   /** Undefined while this device has no recording for the session. */
@@ -11,10 +15,20 @@ export type VoiceNote = {
 
 /** A session's recording, which stays on this device under the session's id. */
 export function useVoiceNote(sessionId: string): VoiceNote {
-  const [durationMs, setDurationMs] = useLocalValue<number>(`voiceNoteDurationMs:${sessionId}`);
+  const [durationMs, setDurationMs] = useLocalValue<number>(`${DURATION_KEY_PREFIX}${sessionId}`);
   const erase = useCallback(async () => {
     await eraseRecording(sessionId);
     setDurationMs(undefined);
   }, [sessionId, setDurationMs]);
   return { durationMs, setDurationMs, erase };
+}
+
+/** Counts the recordings that exist only on this device. */
+export function useVoiceNoteCount(): number {
+  return useSelector(
+    ({ local }: AccountState) =>
+      Object.entries(local.values).filter(
+        ([name, value]) => name.startsWith(DURATION_KEY_PREFIX) && value !== undefined,
+      ).length,
+  );
 }
