@@ -1,8 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
 import { expect } from "./fixtures";
 
-/** Drags a sortable row by `handle` to the height of `target`. */
+/** Drags a sortable row by `handle` onto the row that contains `target`. */
 export async function dragHandle(page: Page, handle: Locator, target: Locator) {
+  await expect(handle).toBeVisible();
   await expect(page.getByTestId("sortable-placeholder")).toHaveCount(0);
   await handle.hover();
   const [handleBox, targetBox] = [await handle.boundingBox(), await target.boundingBox()];
@@ -10,5 +11,7 @@ export async function dragHandle(page: Page, handle: Locator, target: Locator) {
   // A row is scaled up once the hold has activated its drag.
   await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(handleBox.width);
   await page.mouse.move(handleBox.x + handleBox.width / 2, targetBox.y + targetBox.height / 2, { steps: 20 });
+  // The order changes on a later frame.
+  await expect.poll(async () => (await target.boundingBox()).y).not.toBe(targetBox.y);
   await page.mouse.up();
 }

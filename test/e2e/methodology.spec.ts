@@ -49,7 +49,7 @@ test("a step is reordered by dragging its handle", async ({ openApp }) => {
   const element = await seedElement(trainer.id, { steps: ["Feed.", "Mark."] });
   const page = await openApp(trainer, `${routes.element(element.id)}/edit`);
   await expect(getField(page, "Step 1")).toBeEditable();
-  await dragHandle(page, getButton(page, "Move step 1"), getButton(page, "Add a step"));
+  await dragHandle(page, getButton(page, "Move step 1"), getButton(page, "Move step 2"));
   await expect(getField(page, "Step 1")).toHaveValue("Mark.");
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });

@@ -88,7 +88,10 @@ export function joinPages(pages: Page[]): Line[] {
     const [firstLine, ...otherLines] = page.lines.filter((line) => !runningLines.has(line));
     if (!firstLine) continue;
     // A paragraph can continue across a page break.
-    lines.push({ ...firstLine, hasGapBefore: firstLine.headingLevel !== null }, ...otherLines);
+    lines.push(
+      { ...firstLine, hasGapBefore: lines.length === 0 || firstLine.headingLevel !== null },
+      ...otherLines,
+    );
   }
   return lines;
 }

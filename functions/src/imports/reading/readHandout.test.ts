@@ -37,6 +37,7 @@ test.each([
   ["truncated.pdf", /damaged/, async () => (await createTwoPagePdf()).subarray(0, 600)],
   ["not-a-zip.docx", /damaged/, () => "Sit"],
   ["long.pdf", /200 pages/, () => createPdf(Array(201).fill(["Sit."]))],
+  ["form-feeds.txt", /200 pages/, () => "Sit.\f".repeat(201)],
   ["long.txt", /200 pages/, () => "Sit. ".repeat(300_000)],
   [
     "inflated.docx",

@@ -42,6 +42,7 @@ describe("the same handout, saved differently", () => {
 
   test.each([
     "#) ",
+    "# ",
     "(#) ",
     "#: ",
     "# - ",
@@ -148,6 +149,28 @@ test.each([
   ["a list of things", "Worry\n\nSigns of worry include:\n- Yawning\n- Lip licking"],
 ])("no step is invented from %s", async (_, text) => {
   expect(await proposeFromLines(text)).toMatchObject([{ steps: [] }]);
+});
+
+test.each([
+  ["an exclamation mark", "Leave it!\n\nA safety cue.", "Leave it!"],
+  ["a colon", "Leave it:", "Leave it"],
+  ["no capital", "leave it", "leave it"],
+  ["a prefix", "Exercise 2: Leave it", "Exercise 2: Leave it"],
+])("a title with %s starts a new exercise", async (_, heading, expectedTitle) => {
+  const proposals = await proposeFromLines("Sit\n1. Lure.\n2. Feed.\n", heading, "1. Wait.\n2. Mark.");
+  expect(proposals.map(({ title }) => title)).toEqual(["Sit", expectedTitle]);
+});
+
+test.each([
+  ["a letterhead", "GOOD DOG STUDIO\nwww.gooddog.example\n\nSit"],
+  ["a byline", "Sit\n\nBy Dana Whitfield"],
+])("%s does not replace the title", async (_, heading) => {
+  expect(await proposeFromLines(heading, "", "1. Lure.")).toMatchObject([{ title: "Sit" }]);
+});
+
+test("the last step keeps its further lines when earlier steps have them too", async () => {
+  const [proposal] = await proposeFromLines("Muzzle\n\nStep 1\nShow it.\nFeed.\n\nStep 2\nHold it.\nWait.");
+  expect(proposal.steps).toEqual(["Show it. Feed.", "Hold it. Wait."]);
 });
 
 test("a handout without headings is named after its file", async () => {

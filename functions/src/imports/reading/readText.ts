@@ -1,3 +1,4 @@
+import { LIMITS } from "@/domain/limits";
 import { createRefusal } from "../refusals";
 import { joinLines } from "../structure/joinLines";
 import { createLine, type Line, type Paragraph } from "../structure/line";
@@ -53,8 +54,13 @@ function parsePage(pageText: string): Page {
 export function readText(bytes: Uint8Array): Paragraph[] {
   const text = decodeText(bytes);
   // NUL is valid UTF-8 but never part of a handout's text.
-  if (text.includes("\0")) throw createRefusal("notUtf8");
+  if (text.includes("\0")) throw createRefusal("notText");
   const rawLines = text.split(/\r*\n|[\r\v\u0085\u2028\u2029]/);
   assertWithinPageLimit(rawLines);
-  return joinLines(joinPages(rawLines.join("\n").split(PAGE_BREAK_PATTERN).map(parsePage)));
+  const pageTexts = rawLines
+    .join("\n")
+    .split(PAGE_BREAK_PATTERN)
+    .filter((pageText) => pageText.trim() !== "");
+  if (pageTexts.length > LIMITS.handoutPageCount) throw createRefusal("tooManyPages");
+  return joinLines(joinPages(pageTexts.map(parsePage)));
 }

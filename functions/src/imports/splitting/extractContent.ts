@@ -10,8 +10,6 @@ const ITEM_LEAD_IN_PATTERN =
   /\b(?:need|bring|includes?|including|such as|examples?|signs|signals|symptoms|avoid|tips|mistakes|remember|in mind|(?:look|watch)(?: out)? for)\b[^.!?]*:$/i;
 const ITEM_TITLE_PATTERN =
   /\b(?:signs|(?:stress|calming) signals|symptoms|body language|checklist|shopping list|foods|contents)\b/i;
-const SUCCESS_SENTENCE_PATTERN =
-  /^(?:success (?:is|means|looks like)|(?:you(?:['’]re| are) )?(?:ready to )?move on (?:when|once))\b/i;
 const MAX_LEAD_IN_LENGTH = 200;
 
 function findLeadInKind(text: string): LabelKind | null {
@@ -32,7 +30,7 @@ function labelBlocks(blocks: HandoutBlock[]): LabeledBlock[] {
       return { block, kind: null };
     }
     const text = block.type === "paragraph" ? block.text : "";
-    const ownKind = parseInlineLabel(text)?.kind ?? (SUCCESS_SENTENCE_PATTERN.test(text) ? "success" : null);
+    const ownKind = parseInlineLabel(text)?.kind ?? null;
     const kind = ownKind ?? nextKind;
     const continuesSuccess = kind === "success" && text.endsWith(":");
     nextKind = continuesSuccess ? kind : (findLeadInKind(text) ?? (nextKind === "steps" ? nextKind : null));

@@ -1,7 +1,7 @@
 import type { HandoutBlock } from "../handoutAssistant";
 import { INFERRED_LEVELS } from "../structure/headings";
 import { findLabelKind } from "../structure/labels";
-import { hasTitlePrefix } from "../structure/textShape";
+import { endsSentence, hasContactDetails, hasTitlePrefix } from "../structure/textShape";
 import { extractContent } from "./extractContent";
 
 /** The text of one future element. `title` is null for text before the first heading. */
@@ -47,7 +47,7 @@ function splitAtTitles(blocks: HandoutBlock[]): Section[] {
 /** Whether the heading of `section` only describes `parent`, the heading directly above it. */
 function isSubtitle(section: Section, parent: Section, next: Section | undefined): boolean {
   const title = section.title ?? "";
-  if (parent.blocks.length > 0 || section.level < parent.level) return false;
+  if (parent.blocks.length > 0 || section.level < parent.level || hasTitlePrefix(title)) return false;
   if (DOCUMENT_TITLE_PATTERN.test(parent.title ?? "")) return false;
   if (DOCUMENT_TITLE_PATTERN.test(title) || /^by\b/i.test(title)) return true;
   // A byline is set smaller than the headings after it.
@@ -86,7 +86,14 @@ function qualifyStageTitles(sections: Section[]): Section[] {
   });
 }
 
-/** Keeps a heading without text, or text before the first heading, in the body of the nearest section. */
+function isLetterhead({ title, blocks }: Section): boolean {
+  if (title === null) return blocks.every(({ type }) => type !== "list");
+  return blocks.every(
+    (block) => block.type === "paragraph" && hasContactDetails(block.text) && !endsSentence(block.text),
+  );
+}
+
+/** Keeps a heading without text, or a letterhead, in the body of the nearest section. */
 function mergeFragments(sections: Section[]): Section[] {
   const merged: Section[] = [];
   let fragments: HandoutBlock[] = [];
@@ -95,8 +102,11 @@ function mergeFragments(sections: Section[]): Section[] {
     if (blocks.length === 0) {
       const isInNextTitle = sections[index + 1]?.title?.startsWith(`${title}: `);
       if (!isInNextTitle) fragments.push(...createParagraph(title));
-    } else if (title === null && blocks.every(({ type }) => type !== "list")) {
-      fragments.push(...blocks.flatMap((block) => ("text" in block ? createParagraph(block.text) : [])));
+    } else if (index === 0 && isLetterhead(section)) {
+      fragments.push(
+        ...createParagraph(title),
+        ...blocks.flatMap((block) => ("text" in block ? createParagraph(block.text) : [])),
+      );
     } else {
       merged.push({ ...section, blocks: [...fragments, ...blocks] });
       fragments = [];

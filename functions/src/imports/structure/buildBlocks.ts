@@ -5,8 +5,14 @@ import { isIndentedUnder, type Paragraph } from "./line";
 import { findParagraphsInsideLists } from "./listSpans";
 import { endsSentence, isTitleShaped } from "./textShape";
 
-/** A list that can still receive items. `items` is shared with the list's block. */
-type OpenList = { items: string[]; lastItem: Paragraph; hasDescribedItems: boolean };
+/** A list that can still receive items. The layout of its earlier items shows where its last item ends. */
+type OpenList = {
+  /** Shared with the list's block. */
+  items: string[];
+  lastItem: Paragraph;
+  hasDescribedItems: boolean;
+  hasUnindentedItemLines: boolean;
+};
 
 function isNextItem(paragraph: Paragraph, { lastItem }: OpenList): boolean {
   const { marker } = paragraph;
@@ -24,12 +30,16 @@ function isLastItemCaption({ items, lastItem }: OpenList): boolean {
 function belongsToLastItem(paragraph: Paragraph, list: OpenList, isInsideList: boolean): boolean {
   if (!isInsideList && parseInlineLabel(paragraph.text)?.kind === "success") return false;
   if (isIndentedUnder(paragraph, list.lastItem)) return true;
-  if (paragraph.marker) return isInsideList;
+  const isAttached = !paragraph.hasGapBefore && !startsWithLabel(paragraph.text);
+  if (isAttached && list.hasUnindentedItemLines) return true;
+  if (paragraph.marker) return isInsideList || list.lastItem.text.endsWith(":");
   if (isInsideList) return !paragraph.hasGapBefore || isTitleShaped(list.lastItem.text);
   return list.hasDescribedItems && isLastItemCaption(list);
 }
 
-function appendToLastItem({ text, marker }: Paragraph, list: OpenList): void {
+function appendToLastItem(paragraph: Paragraph, list: OpenList): void {
+  const { text, marker, hasGapBefore } = paragraph;
+  list.hasUnindentedItemLines ||= !hasGapBefore && !isIndentedUnder(paragraph, list.lastItem);
   list.hasDescribedItems ||= !marker && isLastItemCaption(list);
   const itemText = list.items.pop() ?? "";
   if (marker) list.items.push(`${itemText}\n• ${text}`);
@@ -61,7 +71,7 @@ export function buildBlocks(unresolvedParagraphs: Paragraph[]): HandoutBlock[] {
     } else if (list && belongsToLastItem(paragraph, list, isInsideList)) {
       appendToLastItem(paragraph, list);
     } else if (marker) {
-      list = { items: [text], lastItem: paragraph, hasDescribedItems: false };
+      list = { items: [text], lastItem: paragraph, hasDescribedItems: false, hasUnindentedItemLines: false };
       blocks.push({ type: "list", isOrdered: marker.ordinal !== null, items: list.items });
     } else {
       appendParagraph(blocks, paragraph);

@@ -5,7 +5,7 @@ import { findParagraphsInsideLists } from "./listSpans";
 import { countWords, hasContactDetails, hasTitlePrefix, isTitleShaped } from "./textShape";
 
 /** Headings that are inferred from their text rank below the six levels that a file can declare. */
-export const INFERRED_LEVELS = { uppercase: 7, prefixed: 8, emphasized: 8, plain: 9 };
+export const INFERRED_LEVELS = { uppercase: 7, emphasized: 8, plain: 9 };
 
 const MAX_PUNCTUATED_TITLE_WORD_COUNT = 5;
 /** The number of paragraphs that can separate a title from its own list. */
@@ -33,9 +33,10 @@ function isSentence({ text, marker }: Paragraph): boolean {
 }
 
 function hasOwnList(title: Paragraph, following: Paragraph[]): boolean {
-  const isProminent = title.isEmphasized || isUppercase(title.text);
+  // Bullets directly below a plain numbered line are details of that step.
+  const countsBullets = title.isEmphasized || isUppercase(title.text) || following[0]?.marker === null;
   const [first, second] = following.filter(
-    ({ marker }) => marker && (isProminent || marker.ordinal !== null),
+    ({ marker }) => marker && (countsBullets || marker.ordinal !== null),
   );
   if (first?.marker?.style === "bullet") return true;
   return first?.marker?.ordinal === 1 && second?.marker?.ordinal === 2;
@@ -73,6 +74,10 @@ function isPunctuatedTitle({ text, isEmphasized }: Paragraph, { preceding, follo
   );
 }
 
+function isLowercaseTitle({ text, hasGapBefore }: Paragraph, next: Paragraph): boolean {
+  return hasGapBefore && next.marker !== null && isTitleShaped(text.toUpperCase());
+}
+
 function inferHeadingLevel(paragraph: Paragraph, neighbors: Neighbors, isInsideList: boolean): number | null {
   const [previous] = neighbors.preceding;
   const [next] = neighbors.following;
@@ -80,10 +85,12 @@ function inferHeadingLevel(paragraph: Paragraph, neighbors: Neighbors, isInsideL
   const { text } = paragraph;
   const isLabel = findLabelKind(text) !== null;
   if (parseInlineLabel(text) || hasContactDetails(text)) return null;
-  if (!isLabel && !isTitleShaped(text) && !isPunctuatedTitle(paragraph, neighbors)) return null;
+  const isTitle =
+    isTitleShaped(text) || isPunctuatedTitle(paragraph, neighbors) || isLowercaseTitle(paragraph, next);
+  if (!isLabel && !isTitle) return null;
   if (isUppercase(text)) return INFERRED_LEVELS.uppercase;
-  if (hasTitlePrefix(text)) return INFERRED_LEVELS.prefixed;
   if (paragraph.isEmphasized) return INFERRED_LEVELS.emphasized;
+  if (hasTitlePrefix(text)) return INFERRED_LEVELS.plain;
   if (isInsideList) return null;
   if (isLabel || !previous) return INFERRED_LEVELS.plain;
 
@@ -105,7 +112,7 @@ export function resolveHeadings(paragraphs: Paragraph[]): Paragraph[] {
   function findHeadingLevel(paragraph: Paragraph, index: number): number | null {
     if (paragraph.marker?.style === "step" || paragraph.marker?.style === "bullet") return null;
     if (paragraph.headingLevel !== null) return isSentence(paragraph) ? null : paragraph.headingLevel;
-    if (paragraph.marker) return numberedTitles.has(paragraph) ? INFERRED_LEVELS.prefixed : null;
+    if (paragraph.marker) return numberedTitles.has(paragraph) ? INFERRED_LEVELS.emphasized : null;
     return inferHeadingLevel(
       paragraph,
       listNeighbors(paragraphs, index),

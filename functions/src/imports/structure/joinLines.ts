@@ -73,12 +73,12 @@ function continuesParagraph(line: Line, context: JoinContext): boolean {
   return paragraph.marker ? continuesListItem(line, context) : continuesPlainText(line, context);
 }
 
-function appendLine(line: Line, { paragraph, wrapping }: JoinContext): void {
+function appendLine(line: Line, { paragraph, lastLine, wrapping }: JoinContext): void {
   if (paragraph.text === "") paragraph.headingLevel = line.headingLevel;
   // Discards a first-line indent.
   if (!paragraph.marker) paragraph.indent = Math.min(paragraph.indent, line.indent);
   paragraph.isEmphasized &&= line.isEmphasized;
-  paragraph.text = wrapping.joinText(paragraph.text, line.text);
+  paragraph.text = wrapping.joinText(paragraph.text, lastLine, line.text);
 }
 
 /** Joins wrapped lines into paragraphs and separates each list marker from its text. */

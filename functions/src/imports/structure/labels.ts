@@ -14,7 +14,7 @@ const LABEL_PHRASES: Record<LabelKind, string[]> = {
     "how[ -]to",
     "how (?:to|do i|do you|you|we) (?:teach|train|do|play|practi[cs]e|start|build)(?: it| this(?: \\w+)?)?",
     "(?:teach|train|practi[cs]|build)(?:e|ing)? (?:it|this|the (?:behaviou?r|cue))",
-    "what (?:to|you) do|here's how|getting started|try this|practi[cs]e",
+    "what (?:to|you|should i|do i) do|here's how|getting started|try this|practi[cs]e",
     "(?:follow|try) these steps",
   ],
   success: [
@@ -41,6 +41,9 @@ const LABEL_PHRASES: Record<LabelKind, string[]> = {
   ],
 };
 
+const SUCCESS_SENTENCE_PATTERN =
+  /^(?:success (?:is|means|looks like)|(?:you(?:['’]re| are) )?(?:ready to )?move on (?:when|once))\b/i;
+
 const LABEL_PATTERNS = Object.entries(LABEL_PHRASES).map(([kind, phrases]) => ({
   kind: kind as LabelKind,
   pattern: new RegExp(`^(?:${phrases.join("|")}) ?(?:[:?!…]|\\.{3})?$`, "i"),
@@ -57,7 +60,9 @@ export function findLabelKind(text: string): LabelKind | null {
 export function parseInlineLabel(text: string): { kind: LabelKind; content: string } | null {
   const [prefix, label = ""] = /^(.{2,40}?)(?: ?:| [–—-])\s+/.exec(text) ?? [];
   const kind = findLabelKind(label);
-  return prefix && kind ? { kind, content: text.slice(prefix.length) } : null;
+  if (prefix && kind) return { kind, content: text.slice(prefix.length) };
+  const isSuccessSentence = SUCCESS_SENTENCE_PATTERN.test(text) && findLabelKind(text) === null;
+  return isSuccessSentence ? { kind: "success", content: text } : null;
 }
 
 export function startsWithLabel(text: string): boolean {

@@ -43,7 +43,7 @@ export function isTitleShaped(text: string): boolean {
 
 /** Matches "Exercise 2", "Game: Find it" and "Week 3 - Recall". */
 export function hasTitlePrefix(text: string): boolean {
-  return /^(?:exercise|activity|game|skill|lesson|week|chapter|module)(?:\s*#?\d+\s*(?:[:.)–—-]|$)|:\s)/i.test(
+  return /^(?:exercise|activity|game|skill|management|health|lesson|week|chapter|module)(?:\s*#?\d+\s*(?:[:.)–—-]|$)|:\s)/i.test(
     text,
   );
 }

@@ -9,7 +9,8 @@ export type Wrapping = {
   isLineFull: (line: Line, next: Line) => boolean;
   /** Whether `line` is too short to have been wrapped. */
   isLineShort: (line: Line) => boolean;
-  joinText: (text: string, nextText: string) => string;
+  /** Appends `nextText` to `text`, which ends with `lastLine`. */
+  joinText: (text: string, lastLine: Line, nextText: string) => string;
 };
 
 const MAX_WORD_LENGTH = 30;
@@ -40,9 +41,10 @@ export function measureWrapping(lines: Line[]): Wrapping {
   }
 
   /** Keeps the hyphen of "high-value" and removes the one in "train-ing". */
-  function joinText(text: string, nextText: string): string {
-    const wordStart = /(\p{L}+|\d)[-‐]$/u.exec(text.slice(-MAX_WORD_LENGTH))?.[1];
-    if (wordStart === undefined) return text === "" ? nextText : `${text} ${nextText}`;
+  function joinText(text: string, lastLine: Line, nextText: string): string {
+    const wordStart = /(\p{L}+|\d)[-‐]$/u.exec(lastLine.text.slice(-MAX_WORD_LENGTH))?.[1];
+    if (text === "") return nextText;
+    if (wordStart === undefined) return `${text} ${nextText}`;
     const wordEnd = /^\p{Ll}+/u.exec(nextText)?.[0];
     const isOneWord =
       wordEnd !== undefined &&
