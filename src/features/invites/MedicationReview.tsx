@@ -5,24 +5,24 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Heading, Text } from "@/components/ui/Text";
+import { useToday } from "@/device/clock";
 import type { MedicationDifference } from "@/domain/records/invite";
+import { describeRoutineItem } from "@/domain/routine/describeRoutine";
 import { joinDetails } from "@/domain/text";
+import { useCurrentUser } from "../account/CurrentUserContext";
 import { InviteFrame } from "./InviteFrame";
 
 type MedicationEntryProps = { label: string; item: MedicationDifference["ownerItem"] };
 
 function MedicationEntry({ label, item }: MedicationEntryProps): ReactElement {
   const formatter = useFormatter();
+  const today = useToday(useCurrentUser().profile.timezone);
   return (
     <View>
       <Text variant="label" color="faint">
         {label}
       </Text>
-      <Text>
-        {item
-          ? joinDetails([item.dose, ...item.slots.map(({ time }) => time && formatter.formatTime(time))])
-          : "Not on your list"}
-      </Text>
+      <Text>{item ? describeRoutineItem(item, today, formatter) : "Not on your list"}</Text>
     </View>
   );
 }
