@@ -42,6 +42,7 @@ export function endTrainerLink(householdId: string, trainerId: string): Promise<
       updateRecord(transaction, collections.summaries, dogId, {
         flags: [],
         unansweredThreadIds: [],
+        lastMessageAtByThreadId: {},
         upcomingSessions: [],
       });
     }

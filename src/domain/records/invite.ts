@@ -4,12 +4,14 @@ import { epochMsSchema, idSchema, type WithId } from "./fields";
 import { inviteKindSchema } from "./household";
 import { routineItemSchema } from "./plan";
 
+const medicationSchema = routineItemSchema.safeExtend({ id: idSchema });
+
 /** A medication that the trainer had listed for a merged dog and that the owner lacks or lists differently. */
 const medicationDifferenceSchema = z.object({
   dogId: idSchema,
   dogName: z.string(),
-  trainerItem: routineItemSchema,
-  ownerItem: routineItemSchema.nullable(),
+  trainerItem: medicationSchema,
+  ownerItem: medicationSchema.nullable(),
 });
 export type MedicationDifference = z.infer<typeof medicationDifferenceSchema>;
 
