@@ -1,6 +1,7 @@
 import { routes } from "@/domain/routes";
 import { seedClientFamily, seedDog, seedHousehold } from "../../dev/seed/dogs";
 import { seedInvitedClient } from "../../dev/seed/invites";
+import { seedElement } from "../../dev/seed/plans";
 import { createTestEmail, seedTrainer } from "../../dev/seed/users";
 import { listMailTo } from "../../dev/standIns/mail/mail";
 import { expect, getButton, getField, getVisibleText, test } from "./fixtures";
@@ -24,6 +25,20 @@ test("a trainer adds a client with two dogs and emails the invite", async ({ ope
   await expect
     .poll(() => listMailTo(email))
     .toMatchObject([{ subject: "Dana Whitfield invites you to follow the plan for Juno and Mochi" }]);
+});
+
+test("the client page leads to assigning a plan and back to the invite", async ({ openApp }) => {
+  const { trainer, household } = await seedInvitedClient();
+  await seedElement(trainer.id);
+  const page = await openApp(trainer, routes.client(household.id));
+
+  await getButton(page, "Assign a plan to Biscuit").click();
+  await page.getByRole("checkbox", { name: "Settle on mat" }).click();
+  await getButton(page, "Continue with 1").click();
+  await getButton(page, "Add to the plan").click();
+
+  await expect(getButton(page, "Share invite")).toBeVisible();
+  await expect(getButton(page, /^Biscuit Settle on mat/)).toBeVisible();
 });
 
 test("resending a client invite stops the earlier link", async ({ openApp }) => {

@@ -166,6 +166,15 @@ test("merging into another trainer's client replaces that trainer in the househo
   ]);
 });
 
+test("a trainer who is replaced by a merge gets a notice", async () => {
+  const trainer = await seedTrainer();
+  const { acceptAndMerge } = await seedFamilyWithInvite({ trainer });
+  await acceptAndMerge();
+  expect(await listRecords({ collection: collections.notices(trainer.id) })).toMatchObject([
+    { title: "Sam Rivera's dog has a new trainer" },
+  ]);
+});
+
 test("a helper cannot merge into a dog that they only help with", async () => {
   const { family, client } = await seedFamilyWithInvite();
   const merges = [{ arrivingDogId: client.dog.id, ownDogId: family.dog.id }];

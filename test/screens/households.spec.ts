@@ -5,7 +5,7 @@ import { seedHistory } from "../../dev/seed/history";
 import { seedInvite, seedInvitedClient } from "../../dev/seed/invites";
 import { seedAssignment, seedRoutineItem } from "../../dev/seed/plans";
 import { buildElement } from "../../dev/seed/records";
-import { seedTrainer, seedUser } from "../../dev/seed/users";
+import { seedTrainer } from "../../dev/seed/users";
 import { expect, getButton, getField, getVisibleText, test } from "../e2e/fixtures";
 import { inspectScreen, LONG_DOG_NAME, LONG_PERSON_NAME } from "./inspectScreen";
 

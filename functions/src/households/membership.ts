@@ -1,9 +1,18 @@
 import { collections } from "@/domain/collections";
 import { AppError } from "@/domain/errors";
 import { hasFamilyJoined } from "@/domain/households/household";
+import type { Summary } from "@/domain/records/progress";
 import { runTransaction, updateRecord } from "../core/database";
 import { updateDogAccess } from "../dogs/dogRecords";
 import { findHouseholdRecords } from "./householdRecords";
+
+/** The summary fields that belong to one trainer link, and are reset when it ends. */
+export const EMPTY_TRAINER_FIELDS: Partial<Summary> = {
+  flags: [],
+  unansweredThreadIds: [],
+  lastMessageAtByThreadId: {},
+  upcomingSessions: [],
+};
 
 /** Removes a helper from a household and its dogs. A repeated call changes nothing. */
 export function removeHouseholdMember(householdId: string, userId: string): Promise<void> {
@@ -39,12 +48,7 @@ export function endTrainerLink(householdId: string, trainerId: string): Promise<
         trainerName: null,
         householdName: household.name,
       });
-      updateRecord(transaction, collections.summaries, dogId, {
-        flags: [],
-        unansweredThreadIds: [],
-        lastMessageAtByThreadId: {},
-        upcomingSessions: [],
-      });
+      updateRecord(transaction, collections.summaries, dogId, EMPTY_TRAINER_FIELDS);
     }
   });
 }

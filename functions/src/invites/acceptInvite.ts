@@ -26,7 +26,7 @@ export const acceptInvite = defineHandler(
           describeUnusableInvite(result),
         );
       const { invite } = result;
-      const acceptance =
+      const joinResult =
         invite.kind === "client"
           ? await joinAsOwner(transaction, { client: result, owner: caller.profile, merges }, caller.nowMs)
           : joinAsHelper(transaction, result, caller.profile);
@@ -34,11 +34,11 @@ export const acceptInvite = defineHandler(
         ...invite,
         state: "used",
         usedBy: caller.userId,
-        acceptance,
+        acceptance: joinResult.acceptance,
       });
-      return { invite, acceptance };
+      return { invite, ...joinResult };
     });
-    await createAcceptanceNotices(accepted.invite, accepted.acceptance, caller);
+    await createAcceptanceNotices(accepted.invite, accepted, caller);
     return accepted.acceptance;
   },
 );

@@ -1,14 +1,15 @@
-import type { Acceptance, Invite } from "@/domain/records/invite";
+import type { Invite } from "@/domain/records/invite";
 import { routes } from "@/domain/routes";
 import { joinDetails } from "@/domain/text";
 import type { Caller } from "../core/guards";
 import type { RequestContext } from "../core/handler";
 import { createHouseholdNotice } from "../households/householdNotice";
+import type { JoinResult } from "./inviteRecords";
 
-/** Notifies the inviter of the acceptance, and the caller of each medication difference. Safe to repeat. */
+/** Notifies the inviter, any replaced trainer, and the caller of each medication difference. Safe to repeat. */
 export async function createAcceptanceNotices(
   invite: Invite,
-  { householdId, medicationDifferences }: Acceptance,
+  { acceptance: { householdId, medicationDifferences }, replacedTrainerIds = [] }: JoinResult,
   caller: Caller & RequestContext,
 ): Promise<void> {
   await createHouseholdNotice(
@@ -21,6 +22,18 @@ export async function createAcceptanceNotices(
     },
     caller,
   );
+  for (const trainerId of replacedTrainerIds) {
+    await createHouseholdNotice(
+      {
+        eventKey: `trainerReplaced:${invite.id}`,
+        recipientId: trainerId,
+        title: `${caller.profile.displayName}'s dog has a new trainer`,
+        body: "The dog has left your client list, and its upcoming sessions are canceled.",
+        href: routes.clients,
+      },
+      caller,
+    );
+  }
   for (const [index, { dogId, dogName, trainerItem }] of medicationDifferences.entries()) {
     await createHouseholdNotice(
       {

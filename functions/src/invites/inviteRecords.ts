@@ -2,7 +2,7 @@ import type { UnusableInvite } from "@/domain/callables/invites";
 import { isInviteExpired } from "@/domain/households/inviteLinks";
 import { queryInviteByToken } from "@/domain/queries/households";
 import type { PendingInvite } from "@/domain/records/household";
-import { invitesCollection, type Invite } from "@/domain/records/invite";
+import { invitesCollection, type Acceptance, type Invite } from "@/domain/records/invite";
 import { routes } from "@/domain/routes";
 import { listRecords, updateRecord, type Transaction, type Writer } from "../core/database";
 import { findHouseholdRecords, type HouseholdRecords } from "../households/householdRecords";
@@ -21,6 +21,9 @@ export async function findInviteByToken(token: string, transaction?: Transaction
 export function markInvitesCancelled(writer: Writer, invites: PendingInvite[]): void {
   for (const { id } of invites) updateRecord(writer, invitesCollection, id, { state: "cancelled" });
 }
+
+/** `replacedTrainerIds` are the trainers who lost a dog, because it was merged with the inviter's. */
+export type JoinResult = { acceptance: Acceptance; replacedTrainerIds?: string[] };
 
 export type UsableInvite = HouseholdRecords & { status: "pending"; invite: Invite };
 

@@ -5,13 +5,13 @@ import { AppError } from "@/domain/errors";
 import { listTrainerIds } from "@/domain/households/household";
 import { queryActiveAssignments } from "@/domain/queries/day";
 import type { Dog } from "@/domain/records/dog";
-import type { Acceptance } from "@/domain/records/invite";
 import type { Profile } from "@/domain/records/user";
 import { deleteClientHousehold } from "../clients/deleteClientHousehold";
 import { listRecords, setRecord, updateRecord, type Transaction } from "../core/database";
 import { updateDogAccess } from "../dogs/dogRecords";
 import { buildOwnHousehold, findOwnHousehold } from "../dogs/ownHousehold";
 import { listHouseholdDogs, type HouseholdRecords } from "../households/householdRecords";
+import type { JoinResult } from "./inviteRecords";
 import { readMerge, writeMerge, type DogPair } from "./mergeDogs";
 
 type OwnerJoin = { client: HouseholdRecords; owner: Profile; merges: DogMerge[] };
@@ -32,7 +32,7 @@ export async function joinAsOwner(
   transaction: Transaction,
   { client, owner, merges }: OwnerJoin,
   nowMs: number,
-): Promise<Acceptance> {
+): Promise<JoinResult> {
   const { id: clientId, name, createdAt, ownerId: trainerId } = client.household;
   const ownHousehold = await findOwnHousehold(owner.id, transaction);
   const household = ownHousehold ?? { ...buildOwnHousehold(owner, nowMs), id: clientId, name, createdAt };
@@ -64,11 +64,16 @@ export async function joinAsOwner(
   setRecord(transaction, collections.households, { ...household, trainerIds });
   if (ownHousehold) deleteClientHousehold(transaction, clientId);
 
-  return {
+  const acceptance = {
     householdId,
     dogIds: arrivals
       .filter(({ dog }) => !dog.archived)
       .map(({ dog, mergedIntoId }) => mergedIntoId ?? dog.id),
     medicationDifferences: mergeRecords.flatMap((merge) => merge.medicationDifferences),
   };
+  const formerTrainerIds = listTrainerIds(
+    household,
+    pairs.map(({ ownDog }) => ownDog),
+  );
+  return { acceptance, replacedTrainerIds: formerTrainerIds.filter((id) => id !== trainerId) };
 }

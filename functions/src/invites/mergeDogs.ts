@@ -11,6 +11,7 @@ import type { Message } from "@/domain/records/thread";
 import { listRecords, setRecord, updateRecord, type Transaction } from "../core/database";
 import { readPlan } from "../days/readPlan";
 import { updateDogAccess } from "../dogs/dogRecords";
+import { EMPTY_TRAINER_FIELDS } from "../households/membership";
 import { readSkillProgress, writeSkillProgress, type SkillProgress } from "../training/skillProgress";
 
 /** The trainer's record of a dog and the owner's record of the same dog. */
@@ -72,7 +73,9 @@ export function writeMerge(transaction: Transaction, merge: MergeRecords, nowMs:
     updateRecord(transaction, collections.sessions(trainerId), id, { dogId, dogName });
   for (const { id } of merge.drafts) updateRecord(transaction, collections.drafts(trainerId), id, { dogId });
 
-  const keptSessions = merge.ownDog.trainerId === trainerId ? ownProgress.summary.upcomingSessions : [];
+  const hasSameTrainer = merge.ownDog.trainerId === trainerId;
+  if (!hasSameTrainer) updateRecord(transaction, collections.summaries, dogId, EMPTY_TRAINER_FIELDS);
+  const keptSessions = hasSameTrainer ? ownProgress.summary.upcomingSessions : [];
   updateRecord(transaction, collections.summaries, dogId, {
     upcomingSessions: [...keptSessions, ...arrivingProgress.summary.upcomingSessions].sort(
       (first, second) => first.start - second.start,

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from "react";
 import { Linking } from "react-native";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
+import { Heading, Text } from "@/components/ui/Text";
 import { showToast } from "@/components/ui/Toast";
 import { Toggle } from "@/components/ui/Toggle";
 import { callServer } from "@/data/callServer";
@@ -52,9 +53,14 @@ function CalendarLinkSettings({ initialUrl }: { initialUrl: string | null }): Re
         )
       }
     >
+      <Card tone="hero">
+        <Heading variant="title" color="spark">
+          The plan, next to your own
+        </Heading>
+        <Text color="on-hero">The next 7 days for every dog you own or help with.</Text>
+      </Card>
       <Toggle
         label="Show the plan in my calendar"
-        hint="The next 7 days for every dog you own or help with."
         // The switch shows the requested state while the call is running.
         value={toggle.isRunning ? !isEnabled : isEnabled}
         onChange={toggle.run}

@@ -45,10 +45,7 @@ function HelperDisclosures({ dogs }: InvitePreview): ReactElement {
         text="Everyone in the household sees your name, logs and notes"
       />
       {trainerNames.length > 0 && (
-        <Disclosure
-          icon="school-outline"
-          text={`They are also shared for training with ${joinNames(trainerNames)}`}
-        />
+        <Disclosure icon="school-outline" text={`So does each dog's trainer: ${joinNames(trainerNames)}`} />
       )}
     </Section>
   );
@@ -62,9 +59,7 @@ export function InviteHeadlineCard({ preview }: { preview: InvitePreview }): Rea
       <Heading variant="title" color="spark">
         {formatInviteHeadline(kind, inviterName, dogNames)}
       </Heading>
-      <Text color="on-hero">
-        One daily list for practice, meals, walks and medication. Always free for you.
-      </Text>
+      <Text color="on-hero">One daily list for practice, meals, walks and medication. Joining is free.</Text>
     </Card>
   );
 }
