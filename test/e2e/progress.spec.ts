@@ -38,7 +38,7 @@ test("a level that the trainer sets meets a milestone on the family's Progress",
   await getButton(page, /^Sit, level 0/).click();
   await getButton(page, "Level: more").click();
   await getButton(page, "Level: more").click();
-  await getField(page, "Comment (optional)").fill("Steady in the kitchen.");
+  await getField(page, "Comment").fill("Steady in the kitchen.");
   await getButton(page, "Save level").click();
 
   const helperPage = await openApp(helper, routes.progress);

@@ -63,7 +63,7 @@ test("a client dog's training page and its sheets", async ({ openApp }) => {
   await getButton(page, "Back").click();
 
   await getButton(page, /^Sit, level 2/).click();
-  await inspectAtText(page, "Comment (optional)", "skill-level");
+  await inspectAtText(page, "Comment", "skill-level");
   await closeSheet(page);
   await inspectAtText(page, /^Milestones$/, "page-milestones");
   await getButton(page, /^Calm greetings/).click();
@@ -91,6 +91,11 @@ test("a client dog's training page and its sheets", async ({ openApp }) => {
   await getButton(page, "Back").click();
   await getButton(page, "Apply a program").click();
   await inspectAtText(page, "3 exercises and 3 milestones", "apply-program");
+
+  await seedElement(trainer.id, { ...element, body: "Start in a quiet room." });
+  await page.goto(routes.element(element.id));
+  await getButton(page, "Update the dogs using this").click();
+  await inspectAtText(page, "The latest text goes to", "update-dogs");
 });
 
 test("a client on paper", async ({ openApp }) => {

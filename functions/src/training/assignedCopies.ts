@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import { listAssignedCopiesCallable, updateAssignedCopiesCallable } from "@/domain/callables/training";
 import { collections, parseRecord } from "@/domain/collections";
 import { queryOwnedDogs } from "@/domain/queries/dogs";
-import { queryTrainerDogs } from "@/domain/queries/training";
+import { queryDogsLinkedToTrainer } from "@/domain/queries/households";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
 import { isAssignable, isCopyOutdated, refreshAssignment } from "@/domain/training/assignments";
@@ -21,10 +21,13 @@ type Copy = { dog: Dog; assignment: Assignment };
 async function readCopies(userId: string, element: MethodElement): Promise<Copy[]> {
   if (!isAssignable(element)) return [];
   const [clientDogs, ownedDogs] = await Promise.all([
-    listRecords(queryTrainerDogs(userId)),
+    listRecords(queryDogsLinkedToTrainer(userId)),
     listRecords(queryOwnedDogs(userId)),
   ]);
-  const dogs = [...clientDogs, ...ownedDogs.filter((dog) => dog.trainerId === null)];
+  const dogs = [
+    ...clientDogs.filter((dog) => !dog.archived),
+    ...ownedDogs.filter((dog) => dog.trainerId === null),
+  ];
   if (dogs.length === 0) return [];
   const snapshots = await getFirestore().getAll(
     ...dogs.map((dog) => getReference(collections.assignments(dog.id), element.id)),

@@ -3,7 +3,7 @@ import { removeAssignmentCallable, updateAssignmentCallable } from "@/domain/cal
 import { collections } from "@/domain/collections";
 import { AppError } from "@/domain/errors";
 import { applyAssignmentChanges, END_BEFORE_START_MESSAGE } from "@/domain/training/assignments";
-import { deleteRecord, findRecord, getRecord, setRecord, updateRecord } from "../core/database";
+import { deleteRecord, getRecord, setRecord } from "../core/database";
 import { requireDogCoach } from "../core/guards";
 import { defineHandler } from "../core/handler";
 import { runCoachTransaction } from "./coachTransaction";
@@ -39,18 +39,7 @@ export const removeAssignment = defineHandler(
     runCoachTransaction(
       caller,
       async (transaction) => {
-        const [summary, thread] = await Promise.all([
-          getRecord(collections.summaries, dogId, transaction),
-          findRecord(collections.threads(dogId), assignmentId, transaction),
-        ]);
         deleteRecord(transaction, collections.assignments(dogId), assignmentId);
-        // A thread is answered on its assignment's screen, so it would otherwise stay open forever.
-        if (thread?.isUnanswered) {
-          updateRecord(transaction, collections.threads(dogId), assignmentId, { isUnanswered: false });
-          updateRecord(transaction, collections.summaries, dogId, {
-            unansweredThreadIds: summary.unansweredThreadIds.filter((id) => id !== assignmentId),
-          });
-        }
         return null;
       },
       { countsAsSelfTraining: false },

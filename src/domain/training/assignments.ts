@@ -30,8 +30,15 @@ function areStepsEqual(first: string[], second: string[]): boolean {
   return first.length === second.length && first.every((step, index) => step === second[index]);
 }
 
-export function clampStepIndex(stepIndex: number, steps: string[]): number {
+function clampStepIndex(stepIndex: number, steps: string[]): number {
   return Math.max(0, Math.min(stepIndex, steps.length - 1));
+}
+
+/** The index in `steps` of the step that was at `stepIndex` in `previousSteps`, or the nearest valid index. */
+export function remapStepIndex(stepIndex: number, previousSteps: string[], steps: string[]): number {
+  const step = previousSteps[stepIndex];
+  const hasMoved = step !== undefined && steps[stepIndex] !== step && steps.includes(step);
+  return hasMoved ? steps.indexOf(step) : clampStepIndex(stepIndex, steps);
 }
 
 /** The assignment takes the element's id, so a dog has one assignment and one thread per element. */
@@ -93,7 +100,7 @@ export function refreshAssignment(
     ...copyElementText(element),
     steps,
     hasCustomSteps,
-    currentStepIndex: clampStepIndex(assignment.currentStepIndex, steps),
+    currentStepIndex: remapStepIndex(assignment.currentStepIndex, assignment.steps, steps),
     updatedAt: nowMs,
   };
 }

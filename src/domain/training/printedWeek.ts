@@ -1,7 +1,7 @@
 import { addDays, listDates, type LocalDate } from "../dates";
 import { foldDay, type FoldedTask } from "../day/foldLogs";
 import { planTasks } from "../day/planTasks";
-import type { Assignment, Plan } from "../records/plan";
+import type { Assignment, Plan, RoutineItem } from "../records/plan";
 import type { Log } from "../records/task";
 import { sortByTitle } from "./sortByTitle";
 
@@ -15,6 +15,8 @@ export type PrintedWeek = {
   days: PrintedDay[];
   /** The assignments that have a task in `days`: exercises, then reminders. */
   assignments: Assignment[];
+  /** The routine items that have a task in `days` and a note, such as "Give with food". */
+  routineItemsWithNotes: RoutineItem[];
 };
 
 /** The week from `today`. Logs are folded in, so that a dose already given is not printed as due. */
@@ -28,8 +30,8 @@ export function planPrintedWeek(plan: Plan, logs: Log[], today: LocalDate): Prin
       logs.filter((log) => log.date === date),
     ),
   }));
-  const assignmentIds = new Set(days.flatMap((day) => day.tasks.map((task) => task.assignmentId)));
-  const assignments = sortByTitle(plan.assignments.filter(({ id }) => assignmentIds.has(id)));
+  const sourceIds = new Set(days.flatMap((day) => day.tasks.map((task) => task.sourceId)));
+  const assignments = sortByTitle(plan.assignments.filter(({ id }) => sourceIds.has(id)));
   return {
     startDate: today,
     endDate,
@@ -38,5 +40,8 @@ export function planPrintedWeek(plan: Plan, logs: Log[], today: LocalDate): Prin
       ...assignments.filter(({ kind }) => kind === "exercise"),
       ...assignments.filter(({ kind }) => kind !== "exercise"),
     ],
+    routineItemsWithNotes: sortByTitle(
+      plan.routineItems.filter(({ id, note }) => sourceIds.has(id) && note !== ""),
+    ),
   };
 }

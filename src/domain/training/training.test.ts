@@ -43,6 +43,14 @@ describe("assignments", () => {
     ).toBe(1);
   });
 
+  test("the dog stays on its step when a step is inserted before it", () => {
+    const element = buildElement({ steps: ["Warm up.", ...buildElement().steps] });
+    const options = { replacesCustomSteps: false, nowMs: 1 };
+    expect(
+      refreshAssignment(buildAssignment({ currentStepIndex: 1 }), element, options).currentStepIndex,
+    ).toBe(2);
+  });
+
   test.each([
     [{ endDate: TODAY }, "running"],
     [{ endDate: "2027-03-14" }, "ended"],

@@ -64,6 +64,13 @@ test("a dose that was given today is printed as done", () => {
   expect(firstTask?.text.replace(/\s+/g, " ").trim()).toBe("✓ Fluoxetine · 20 mg Done by Sam 07:30");
 });
 
+test("a medication's note is printed", () => {
+  const routineItems = [
+    buildRoutineItem({ kind: "medication", title: "Carprofen", note: "Give with food." }),
+  ];
+  expect(renderPlan({ routineItems }).querySelector(".callout")?.text).toBe("Carprofen: Give with food.");
+});
+
 test("markup in any text stays text", () => {
   const text = `</title><img src="x"> Sit & "stay"`;
   const assignment = buildAssignment({

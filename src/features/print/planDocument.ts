@@ -38,9 +38,7 @@ function renderTask(task: FoldedTask, formatter: Formatter): Markup {
   ]);
   return html`<div class="task">
     <span class="box">${isCompleted(task) && "✓"}</span>
-    <span class="task-title"
-      >${joinDetails([task.title, task.dose])} <span class="faint">${details}</span></span
-    >
+    <p class="task-title">${joinDetails([task.title, task.dose])} <span class="faint">${details}</span></p>
     <span class="task-time">${task.scheduledTime && formatter.formatTime(task.scheduledTime)}</span>
   </div>`;
 }
@@ -78,8 +76,8 @@ function renderText(text: string): Markup {
   return html`<span class="text">${text}</span>`;
 }
 
-function renderCallout(label: string, text: string): Markup | null {
-  return text ? html`<p class="callout"><b>${label}:</b> ${renderText(text)}</p>` : null;
+function renderCallout(label: string, text: string): Markup {
+  return html`<p class="callout"><b>${label}:</b> ${renderText(text)}</p>`;
 }
 
 function renderAssignment(assignment: Assignment, { dog, formatter }: PlanDocument): Markup {
@@ -101,9 +99,16 @@ function renderAssignment(assignment: Assignment, { dog, formatter }: PlanDocume
         ${steps}
       </ol>`
     }
-    ${renderCallout("Success looks like", assignment.successCriteria)}
-    ${renderCallout(`For ${dog.name}`, assignment.note)}
+    ${assignment.successCriteria && renderCallout("Success looks like", assignment.successCriteria)}
+    ${assignment.note && renderCallout(`For ${dog.name}`, assignment.note)}
   </section>`;
+}
+
+function renderSection(title: string, blocks: Markup[]): Markup | null {
+  return blocks.length > 0
+    ? html`<h2>${title}</h2>
+        ${blocks}`
+    : null;
 }
 
 /** Renders the week as a complete HTML document that loads no other resource. */
@@ -118,10 +123,8 @@ export function renderPlanDocument(planDocument: PlanDocument): string {
     dog.trainerName && `From ${dog.trainerName}`,
     "Treatpouch",
   ]);
-  const instructions = html`<div class="instructions">
-    <h2>How to practice</h2>
-    ${week.assignments.map((assignment) => renderAssignment(assignment, planDocument))}
-  </div>`;
+  const careNotes = week.routineItemsWithNotes.map(({ title, note }) => renderCallout(title, note));
+  const instructions = week.assignments.map((assignment) => renderAssignment(assignment, planDocument));
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -137,7 +140,8 @@ export function renderPlanDocument(planDocument: PlanDocument): string {
           <h1>${getDocumentTitle(dog)}</h1>
           <p>${subtitle}</p>
         </header>
-        ${renderCardPairs(cards)} ${week.assignments.length > 0 && instructions}
+        ${renderCardPairs(cards)} ${renderSection("Care notes", careNotes)}
+        ${renderSection("How to practice", instructions)}
       </body>
     </html>`.source;
 }

@@ -9,22 +9,23 @@ export const PLAN_STYLES = `
   body {
     font: 10.5pt/1.35 Inter, -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
     color: ${colors.text};
+    padding: 0 1pt;
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
   h1, h2, h3 { color: ${colors.action}; line-height: 1.2; break-after: avoid; }
   h1 { font-size: 24pt; letter-spacing: -0.5pt; }
-  h2 { font-size: 17pt; margin-bottom: 8pt; }
+  h2 { font-size: 17pt; margin: 16pt 0 8pt; }
   h3 { font-size: 13pt; }
   header { margin-bottom: 12pt; }
   .faint { color: ${colors.faint}; font-size: 9pt; font-weight: normal; }
   .text { white-space: pre-line; }
 
   .pair { display: flex; justify-content: space-between; margin-bottom: 8pt; break-inside: avoid; }
-  .card { width: calc(50% - 4pt); padding: 8pt 10pt; border: 0.75pt solid ${colors["hero-track"]}; border-radius: 10pt; }
+  .card { width: calc(50% - 4pt); padding: 7pt 10pt; border: 0.75pt solid ${colors["hero-track"]}; border-radius: 10pt; }
   .card h3 { font-size: 11pt; margin-bottom: 3pt; }
-  .task { display: flex; align-items: flex-start; padding: 1.5pt 0; font-size: 10pt; }
+  .task { display: flex; align-items: flex-start; padding: 1pt 0; font-size: 10pt; line-height: 13pt; }
   .box {
     flex: none; width: 10pt; height: 10pt; margin: 1.5pt 6pt 0 0;
     border: 1pt solid ${colors.action}; border-radius: 2.5pt;
@@ -36,9 +37,8 @@ export const PLAN_STYLES = `
   .invite svg { flex: none; width: 92pt; height: 92pt; margin-right: 6pt; }
   .invite a { color: ${colors.faint}; font-size: 7pt; line-height: 1.2; display: block; margin-top: 3pt; }
 
-  .instructions { break-before: page; }
   .assignment { margin-bottom: 12pt; padding-top: 10pt; border-top: 2pt solid ${colors.spark}; break-inside: avoid; }
-  .assignment > * + * { margin-top: 6pt; }
+  .assignment > * + *, .callout + .callout { margin-top: 6pt; }
   .assignment h3 + * { margin-top: 1pt; }
   ol { padding-left: 22pt; }
   ol li { padding: 2pt 0 2pt 2pt; break-inside: avoid; }

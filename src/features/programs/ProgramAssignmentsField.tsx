@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { AddButton } from "@/components/AddButton";
 import { FieldError, type InputProps } from "@/components/ui/FieldFrame";
-import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { ASSIGNABLE_ELEMENT_TYPES, type MethodElement } from "@/domain/records/element";
@@ -22,10 +22,10 @@ export function ProgramAssignmentsField({
   return (
     <Section
       title={label}
-      trailing={<IconButton icon="plus" label="Add an exercise" onPress={() => setIsPicking(true)} />}
+      trailing={<AddButton accessibilityLabel="Add an exercise" onPress={() => setIsPicking(true)} />}
     >
       {value.length === 0 ? (
-        <Text color="faint">Add activities and reminders from your methodology.</Text>
+        <Text color="soft">Add activities and reminders from your methodology.</Text>
       ) : (
         <ScheduledElementList elements={elements} value={value} onChange={onChange} isRemovable />
       )}

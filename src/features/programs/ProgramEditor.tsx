@@ -56,7 +56,6 @@ function ProgramForm({ title, savedProgramId, content, elements }: ProgramFormPr
   });
 
   async function deleteProgram(): Promise<void> {
-    form.reset();
     await deleteRecord(collection, programId, `Deleting the program ${content.title}`);
     goBack(routes.programs);
   }
@@ -65,7 +64,8 @@ function ProgramForm({ title, savedProgramId, content, elements }: ProgramFormPr
     <FormScreen
       title={title}
       backHref={routes.programs}
-      form={form}
+      // Deleting closes the screen without the question about unsaved changes.
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isConfirmingDeletion }}
       submitLabel="Save program"
       headerAction={
         savedProgramId !== undefined && (

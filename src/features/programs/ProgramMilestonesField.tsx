@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { AddButton } from "@/components/AddButton";
 import { FieldError, type InputProps } from "@/components/ui/FieldFrame";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
@@ -21,11 +22,11 @@ export function ProgramMilestonesField({
     <Section
       title={label}
       trailing={
-        <IconButton icon="plus" label="Add a milestone" onPress={() => setEditedIndex(goals.length)} />
+        <AddButton accessibilityLabel="Add a milestone" onPress={() => setEditedIndex(goals.length)} />
       }
     >
       <View>
-        {goals.length === 0 && <Text color="faint">Add the goals that this program works toward.</Text>}
+        {goals.length === 0 && <Text color="soft">Add the goals that this program works toward.</Text>}
         {goals.map((goal, index) => (
           <Row
             key={index}

@@ -11,7 +11,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useDocument, useQuery } from "@/data/useQuery";
 import { collections } from "@/domain/collections";
 import { combineStatuses } from "@/domain/loadStatus";
-import { queryAnyRecap } from "@/domain/queries/training";
+import { queryRecaps } from "@/domain/queries/sessions";
 import { getCoachId, type Dog } from "@/domain/records/dog";
 import type { SkillLevel } from "@/domain/records/progress";
 import { routes } from "@/domain/routes";
@@ -76,7 +76,7 @@ function DogProgress({ dog }: { dog: Dog }): ReactElement {
   const { skills, milestones } = skillProgress;
   const status = combineStatuses(summary, skillProgress);
   const isOwner = dog.ownerId === useCurrentUser().userId;
-  const hasRecapsLink = useQuery(isOwner ? queryAnyRecap(dog.id) : null).data.length > 0;
+  const hasRecapsLink = useQuery(isOwner ? queryRecaps(dog.id, 1) : null).data.length > 0;
   return (
     <DogTabScreen overline={dog.name} title="Progress">
       {summary.data && <StreakCard dog={dog} summary={summary.data} />}

@@ -26,6 +26,7 @@ import {
 import { DogRoute } from "../dogs/DogRoute";
 import { DiscardGuard } from "../forms/DiscardGuard";
 import { useAppForm } from "../forms/useAppForm";
+import { StarterLibraryButton } from "../methodology/StarterLibraryButton";
 import { ElementChecklist } from "./ElementChecklist";
 import { ScheduledElementList } from "./ScheduledElementList";
 import { ShortPlanNote } from "./ShortPlanNote";
@@ -47,7 +48,8 @@ function EmptyMethodology(): ReactElement {
         icon="book-open-variant"
         message="Exercises come from your methodology, which has none yet."
       />
-      <Button label="Write an activity" icon="pencil-outline" onPress={openNewActivity} />
+      <StarterLibraryButton variant="primary" />
+      <Button label="Write an activity" variant="secondary" onPress={openNewActivity} />
       <Button label="Import a handout" variant="plain" onPress={() => router.push(routes.importHandout)} />
     </>
   );

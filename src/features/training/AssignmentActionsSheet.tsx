@@ -81,7 +81,7 @@ export function AssignmentActionsSheet({
       {isConfirmingRemoval && (
         <ConfirmSheet
           title="Remove from the plan?"
-          message="Past logs stay. Its tailoring is deleted and any open question is closed. To keep those, pause it instead."
+          message="Past logs and questions stay. Its schedule and tailoring are deleted; to keep those, pause it instead."
           confirmLabel="Remove"
           isDestructive
           onConfirm={() => callServer(removeAssignmentCallable, ids).then(onClose)}

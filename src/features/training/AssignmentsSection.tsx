@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
 import { useToday } from "@/device/clock";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
@@ -38,19 +39,24 @@ type AssignmentRowProps = {
 function AssignmentRow({ assignment, state, hasOpenQuestion, onPress }: AssignmentRowProps): ReactElement {
   const formatter = useFormatter();
   const { kind, steps, currentStepIndex, endDate } = assignment;
+  const tailoringText = joinDetails([
+    kind === "exercise" && steps.length > 1 && `Step ${currentStepIndex + 1} of ${steps.length}`,
+    assignment.hasCustomSteps && "Tailored",
+    endDate && `Until ${formatter.formatDate(endDate, "short")}`,
+  ]);
   return (
     <Row
       icon={TASK_KINDS[kind].icon}
       title={assignment.title}
-      subtitle={joinDetails([
-        formatSchedule(assignment, formatter, { hasDuration: kind === "exercise" }),
-        kind === "exercise" && steps.length > 1 && `Step ${currentStepIndex + 1} of ${steps.length}`,
-        assignment.hasCustomSteps && "Tailored",
-        endDate && `Until ${formatter.formatDate(endDate, "short")}`,
-      ])}
+      subtitle={formatSchedule(assignment, formatter, { hasDuration: kind === "exercise" })}
       trailing={state === "running" ? undefined : <Pill label={INACTIVE_STATE_LABELS[state]} />}
       onPress={onPress}
     >
+      {tailoringText !== "" && (
+        <Text variant="detail" color="faint">
+          {tailoringText}
+        </Text>
+      )}
       {hasOpenQuestion && (
         <RowNote icon="message-question-outline" color="caution" text="Question to answer" />
       )}

@@ -7,6 +7,7 @@ import { LoadState } from "@/components/ui/LoadState";
 import { Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { createId } from "@/data/ids";
 import { saveRecord } from "@/data/writes";
 import { collections } from "@/domain/collections";
@@ -60,8 +61,8 @@ function NewSkillRow({ title, onPick }: Pick<ElementPickerSheetProps, "title" | 
 function getEmptyMessage(searchText: string, includesSkills: boolean): string {
   if (searchText.trim() !== "") return "Nothing matches that search.";
   return includesSkills
-    ? "Type a skill's name, such as Sit, to add it."
-    : "There's nothing more to choose from. Add to your methodology first.";
+    ? "No skills to choose from yet."
+    : "Nothing to choose from yet. Add to your methodology first.";
 }
 
 /** Picks one element of the user's methodology. */
@@ -86,8 +87,13 @@ export function ElementPickerSheet({
 
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
-      <View className="px-16">
+      <View className="gap-8 px-16">
         <SearchField label="Search" value={searchText} onChange={setSearchText} />
+        {includesSkills && (
+          <Text variant="detail" color="faint">
+            To add a new skill, type its name.
+          </Text>
+        )}
       </View>
       <FlatList
         data={options}

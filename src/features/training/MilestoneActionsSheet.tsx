@@ -18,7 +18,7 @@ import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { useAction } from "../forms/useAction";
 import { MilestoneGoalSheet } from "./MilestoneGoalSheet";
 
-const ROW_BUTTON_PROPS: Partial<ButtonProps> = { variant: "secondary", isCompact: true, className: "grow" };
+const MOVE_BUTTON_PROPS: Partial<ButtonProps> = { variant: "secondary", className: "grow" };
 
 type MilestoneActionsSheetProps = {
   dogId: string;
@@ -53,38 +53,38 @@ export function MilestoneActionsSheet({
       <View className="gap-8">
         {!isMetByLevels && (
           <Button
-            label={milestone.isTicked ? "Take back the mark" : "Mark as reached"}
+            label={milestone.isTicked ? "Mark as not reached yet" : "Mark as reached"}
             icon={milestone.isTicked ? "undo" : "check"}
             isBusy={tick.isRunning}
             onPress={tick.run}
           />
         )}
-        <View className="flex-row flex-wrap gap-8">
-          {index > 0 && (
+        {milestoneCount > 1 && (
+          <View className="flex-row flex-wrap gap-8">
             <Button
-              {...ROW_BUTTON_PROPS}
+              {...MOVE_BUTTON_PROPS}
               label="Move up"
               icon="arrow-up"
+              isDisabled={index === 0}
               isBusy={moveUp.isRunning}
               onPress={moveUp.run}
             />
-          )}
-          {index < milestoneCount - 1 && (
             <Button
-              {...ROW_BUTTON_PROPS}
+              {...MOVE_BUTTON_PROPS}
               label="Move down"
               icon="arrow-down"
+              isDisabled={index === milestoneCount - 1}
               isBusy={moveDown.isRunning}
               onPress={moveDown.run}
             />
-          )}
-          <Button
-            {...ROW_BUTTON_PROPS}
-            label="Edit"
-            icon="pencil-outline"
-            onPress={() => setNestedSheet("edit")}
-          />
-        </View>
+          </View>
+        )}
+        <Button
+          label="Edit"
+          icon="pencil-outline"
+          variant="secondary"
+          onPress={() => setNestedSheet("edit")}
+        />
         <Button label="Delete milestone" variant="danger" onPress={() => setNestedSheet("delete")} />
       </View>
       {nestedSheet === "edit" && (

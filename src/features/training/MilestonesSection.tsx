@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { IconButton } from "@/components/ui/IconButton";
+import { AddButton } from "@/components/AddButton";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { callServer } from "@/data/callServer";
@@ -21,11 +21,11 @@ export function MilestonesSection({ dog, skills, milestones }: MilestonesSection
     <Section
       title="Milestones"
       trailing={
-        <IconButton icon="plus" label="Add a milestone" onPress={() => setNewMilestoneId(createId())} />
+        <AddButton accessibilityLabel="Add a milestone" onPress={() => setNewMilestoneId(createId())} />
       }
     >
       {milestones.length === 0 ? (
-        <Text color="faint">Add a goal to work toward. The next one shows on Today.</Text>
+        <Text color="soft">Add a goal to work toward. The next one shows on Today.</Text>
       ) : (
         <MilestoneList
           milestones={milestones}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
-import { TextField } from "@/components/ui/TextField";
 import { callServer } from "@/data/callServer";
 import {
   levelInputSchema,
@@ -10,11 +9,10 @@ import {
 import type { Dog } from "@/domain/records/dog";
 import type { SkillLevel } from "@/domain/records/progress";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
-import { Field } from "../forms/Field";
 import { FormSheet } from "../forms/FormContainers";
 import { useAppForm } from "../forms/useAppForm";
 import { SkillHistory } from "../progress/SkillHistory";
-import { LevelField } from "./LevelField";
+import { AssessmentFields } from "./AssessmentFields";
 
 type SkillLevelSheetProps = { dog: Dog; skill: SkillLevel; onClose: () => void };
 
@@ -28,19 +26,7 @@ export function SkillLevelSheet({ dog, skill, onClose }: SkillLevelSheetProps): 
   });
   return (
     <FormSheet title={skill.title} form={form} submitLabel="Save level" onClose={onClose}>
-      <Field form={form} name="level">
-        {(input) => <LevelField label="Level" {...input} />}
-      </Field>
-      <Field form={form} name="comment">
-        {(input) => (
-          <TextField
-            label="Comment (optional)"
-            hint="Everyone in the household can read it."
-            multiline
-            {...input}
-          />
-        )}
-      </Field>
+      <AssessmentFields form={form} />
       {skill.history.length > 0 && (
         <>
           <SkillHistory skill={skill} timezone={dog.timezone} />

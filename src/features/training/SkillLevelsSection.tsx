@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { AddButton } from "@/components/AddButton";
 import { SkillLevelBar } from "@/components/SkillLevelBar";
-import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { createUnassessedSkill } from "@/domain/progress/skillLevels";
@@ -25,11 +25,11 @@ export function SkillLevelsSection({ dog, skills }: { dog: Dog; skills: SkillLev
   return (
     <Section
       title="Skills"
-      trailing={<IconButton icon="plus" label="Add a skill" onPress={() => setIsPicking(true)} />}
+      trailing={<AddButton accessibilityLabel="Add a skill" onPress={() => setIsPicking(true)} />}
     >
       <View>
         {skills.length === 0 && (
-          <Text color="faint">Add a skill to follow it from first tries to reliable anywhere.</Text>
+          <Text color="soft">Add a skill to follow it from first tries to reliable anywhere.</Text>
         )}
         {skills.map((skill) => (
           <SkillLevelBar

@@ -10,7 +10,7 @@ import {
   type Assignment,
   type AssignmentChanges,
 } from "@/domain/records/plan";
-import { clampStepIndex, END_BEFORE_START_MESSAGE } from "@/domain/training/assignments";
+import { END_BEFORE_START_MESSAGE, remapStepIndex } from "@/domain/training/assignments";
 import { Field } from "../forms/Field";
 import { useAppForm, type AppForm } from "../forms/useAppForm";
 import { StepsField } from "../methodology/StepsField";
@@ -41,6 +41,12 @@ type TailoringFieldsProps = { form: TailoringForm; kind: Assignment["kind"] };
 export function TailoringFields({ form, kind }: TailoringFieldsProps): ReactElement {
   const steps = useWatch({ control: form.control, name: "steps" });
   const isExercise = kind === "exercise";
+
+  function changeSteps(nextSteps: string[]): void {
+    form.setValue("currentStepIndex", remapStepIndex(form.getValues("currentStepIndex"), steps, nextSteps));
+    form.setValue("steps", nextSteps, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <>
       <Field form={form} name="schedule">
@@ -53,14 +59,21 @@ export function TailoringFields({ form, kind }: TailoringFieldsProps): ReactElem
               label="Current step"
               values={steps.map((_, index) => index)}
               formatValue={(index) => `Step ${index + 1} of ${steps.length}`}
-              value={clampStepIndex(value, steps)}
+              value={value}
               onChange={onChange}
             />
           )}
         </Field>
       )}
       <Field form={form} name="steps">
-        {(input) => <StepsField label="Steps" hint="Changes here are for this dog only." {...input} />}
+        {(input) => (
+          <StepsField
+            label="Steps"
+            hint="Changes here are for this dog only."
+            {...input}
+            onChange={changeSteps}
+          />
+        )}
       </Field>
       <Field form={form} name="note">
         {(input) => <TextField label="Note (optional)" hint="Shown with the steps." multiline {...input} />}
