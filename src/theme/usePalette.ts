@@ -7,7 +7,7 @@ function subscribeToColorScheme(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** react-native-web's own hook resubscribes on each render and misses a change when a parent renders first. */
+/** Unlike react-native-web's `useColorScheme`, this sees a change between the first render and its effects. */
 export function useColorSchemeName(): "light" | "dark" {
   return useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme) === "dark"
     ? "dark"

@@ -17,7 +17,12 @@ jest.mock("expo-network", () => ({
 jest.mock("expo-localization", () => {
   const calendars = [{ timeZone: "Europe/London", uses24hourClock: true, firstWeekday: 2 }];
   const locales = [{ languageTag: "en-GB", regionCode: "GB", measurementSystem: "metric" }];
-  return { getCalendars: () => calendars, useCalendars: () => calendars, useLocales: () => locales };
+  return {
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+    getLocales: () => locales,
+    useLocales: () => locales,
+  };
 });
 
 jest.mock("firebase/app", () => ({ FirebaseError: class extends Error {} }));

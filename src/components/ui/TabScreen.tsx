@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Icon } from "./Icon";
 import { ScreenFrame, type ScreenBodyProps } from "./ScreenFrame";
 import { Heading, Text } from "./Text";
+
+/** Below this width a display-size title does not fit beside the header's buttons. */
+const NARROW_WIDTH = 360;
 
 export type TabScreenProps = ScreenBodyProps & {
   /** The faint line above the title. */
@@ -22,10 +25,11 @@ export function TabScreen({
   headerActions,
   ...bodyProps
 }: TabScreenProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const heading = (
     <Heading
       level={1}
-      variant="display"
+      variant={isNarrow ? "title" : "display"}
       numberOfLines={1}
       adjustsFontSizeToFit
       minimumFontScale={0.6}

@@ -3,13 +3,7 @@ import { usePreventRemove, type NavigationAction } from "expo-router/react-navig
 import { useState, type ReactElement } from "react";
 import { ConfirmSheet } from "./ConfirmSheet";
 
-export function DiscardSheet({
-  onDiscard,
-  onClose,
-}: {
-  onDiscard: () => void;
-  onClose: () => void;
-}): ReactElement {
+function DiscardSheet({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactElement {
   return (
     <ConfirmSheet
       title="Discard your changes?"
