@@ -24,16 +24,16 @@ export function DeletionConsequences(): ReactElement {
       <Text color="soft">
         Your access ends at once. Your data is usually gone within minutes, and always within 30 days.
       </Text>
+      <Banner
+        tone="caution"
+        message="If you pay for Pro, billing continues until you cancel it in the store where you subscribed."
+      />
       {CONSEQUENCES.map(({ icon, text }) => (
         <View key={icon} className="flex-row gap-12">
           <Icon name={icon} />
           <Text className="flex-1">{text}</Text>
         </View>
       ))}
-      <Banner
-        tone="caution"
-        message="If you pay for Pro, billing continues until you cancel it in the store where you subscribed."
-      />
     </>
   );
 }

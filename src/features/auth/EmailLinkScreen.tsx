@@ -47,7 +47,7 @@ function LinkSignInForm({
     <AuthFormScreen
       title="Sign in"
       heading="Almost there"
-      introduction="Confirm the address that this link was sent to."
+      introduction="Which address did this link go to?"
       form={form}
       submitLabel="Continue"
       footer={form.submitError && <NewLinkButton linkMode="signIn" />}

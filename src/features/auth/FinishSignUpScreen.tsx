@@ -21,6 +21,7 @@ import { Field } from "../forms/Field";
 import { RequestFallback } from "../forms/RequestFallback";
 import { useAppForm } from "../forms/useAppForm";
 import { useRequest } from "../forms/useRequest";
+import { SignUpLegalLinks } from "../legal/LegalLinks";
 
 const ROLE_OPTIONS = [
   { value: "family", label: "I have a dog" },
@@ -48,6 +49,7 @@ function DetailsForm({ initialRole }: { initialRole: Role }): ReactElement {
       </Field>
       <ErrorBanner message={form.submitError} />
       <Button label="Finish" isBusy={form.isSubmitting} onPress={form.submit} />
+      <SignUpLegalLinks />
     </>
   );
 }

@@ -15,7 +15,7 @@ const LINK_TEXTS: Record<AuthLinkMode, { heading: string; introduction: string }
   signIn: { heading: "No password needed", introduction: "We'll email you a link that signs you in." },
   resetPassword: {
     heading: "Reset your password",
-    introduction: "We'll email you a link for choosing a new one.",
+    introduction: "We'll email you a link to set a new one.",
   },
 };
 

@@ -10,7 +10,7 @@ import type { Role } from "@/domain/records/user";
 import { routes } from "@/domain/routes";
 import { Field } from "../forms/Field";
 import { useAppForm } from "../forms/useAppForm";
-import { LegalLinks } from "../legal/LegalLinks";
+import { SignUpLegalLinks } from "../legal/LegalLinks";
 import { AuthFormScreen, EmailSentBanner } from "./AuthFormScreen";
 import { EmailField, NewPasswordField, newPasswordSchema } from "./credentialFields";
 
@@ -18,7 +18,7 @@ const ROLE_TEXTS: Record<Role, { heading: string; introduction: string }> = {
   family: { heading: "For your dog", introduction: "One daily list for everyone who helps." },
   trainer: {
     heading: "For your clients",
-    introduction: "Turn your methods into plans that families follow.",
+    introduction: "Your methods, in their daily list.",
   },
 };
 
@@ -84,7 +84,7 @@ export function SignUpScreen(): ReactElement {
         isCompact
         onPress={() => router.push(routes.signIn)}
       />
-      <LegalLinks caption="By creating an account, you agree to our terms." />
+      <SignUpLegalLinks />
     </AuthFormScreen>
   );
 }

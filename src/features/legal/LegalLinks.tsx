@@ -18,3 +18,7 @@ export function LegalLinks({ caption }: { caption: string }): ReactElement {
     </View>
   );
 }
+
+export function SignUpLegalLinks(): ReactElement {
+  return <LegalLinks caption="By creating an account, you agree to our terms." />;
+}

@@ -9,6 +9,7 @@ import { assertOnline } from "@/data/connectivity";
 import { getServices } from "@/data/services";
 import { AppError } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
+import { useCurrentUser } from "../account/CurrentUserContext";
 import { useCapabilities } from "../account/useCapabilities";
 import { useAction } from "../forms/useAction";
 import { LegalLinks } from "../legal/LegalLinks";
@@ -17,6 +18,7 @@ import { PlanOffer } from "./PlanOffer";
 
 export function PaywallScreen(): ReactElement {
   const { billing } = getServices();
+  const { role } = useCurrentUser().account;
   const capabilities = useCapabilities();
   const request = usePaywallRequest();
   const hasProRef = useRef(false);
@@ -62,11 +64,13 @@ export function PaywallScreen(): ReactElement {
         <Banner tone="caution" message="Purchases are unavailable in this version of Treatpouch." />
       )}
       <View>
-        <Row
-          icon="account-group-outline"
-          title="Unlimited clients"
-          subtitle="Plans, sessions and the week at home for every family."
-        />
+        {role === "trainer" && (
+          <Row
+            icon="account-group-outline"
+            title="Unlimited clients"
+            subtitle="Plans, sessions and the week at home for every family."
+          />
+        )}
         <Row icon="dog" title="Unlimited dogs of your own" subtitle="Care for and train more than one." />
         {capabilities?.hasAssistant !== false && (
           <Row

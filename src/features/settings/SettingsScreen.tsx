@@ -55,7 +55,7 @@ function ViewSwitcherSection(): ReactElement {
         <Row
           icon="calendar-check"
           title="Today"
-          subtitle="Your own dogs and those you help with"
+          subtitle="Dogs you own or help with"
           onPress={() => router.dismissTo(routes.today)}
         />
       </View>

@@ -6,13 +6,33 @@ import { formatCount } from "@/domain/text";
 import { signOutOfDevice } from "../account/signOutOfDevice";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { useAction } from "../forms/useAction";
+import { useVoiceNoteCount } from "../voiceNotes/useVoiceNote";
 
-/** Asks first when signing out would erase writes that the server does not have. */
+function getSignOutWarning(
+  unsavedCount: number,
+  voiceNoteCount: number,
+): { title: string; message: string } | null {
+  if (unsavedCount > 0) {
+    return {
+      title: `${formatCount(unsavedCount, "change hasn't", "changes haven't")} synced`,
+      message:
+        "Signing out erases everything that is only on this device. To keep it, stay signed in until it has synced.",
+    };
+  }
+  if (voiceNoteCount === 0) return null;
+  return {
+    title: `${formatCount(voiceNoteCount, "voice note")} will be erased`,
+    message: "Voice notes are kept only on this device. Write up those sessions first if you need them.",
+  };
+}
+
+/** Asks first when signing out would erase anything that the server does not have. */
 export function SignOutButton(): ReactElement {
   const unsavedCount = useUnsentCount() + useRefusedWrites().length;
+  const warning = getSignOutWarning(unsavedCount, useVoiceNoteCount());
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useAction(signOutOfDevice);
-  if (isConfirming && unsavedCount === 0) setIsConfirming(false);
+  if (isConfirming && !warning) setIsConfirming(false);
   return (
     <>
       <ErrorBanner message={signOut.error} />
@@ -20,12 +40,11 @@ export function SignOutButton(): ReactElement {
         label="Sign out"
         variant="secondary"
         isBusy={signOut.isRunning}
-        onPress={unsavedCount > 0 ? () => setIsConfirming(true) : signOut.run}
+        onPress={warning ? () => setIsConfirming(true) : signOut.run}
       />
-      {isConfirming && (
+      {isConfirming && warning && (
         <ConfirmSheet
-          title={`${formatCount(unsavedCount, "change hasn't", "changes haven't")} synced`}
-          message="Signing out erases everything that is only on this device. To keep it, stay signed in until it has synced."
+          {...warning}
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
           isDestructive

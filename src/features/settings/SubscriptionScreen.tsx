@@ -21,7 +21,7 @@ import { PLAN_NAMES } from "./planNames";
 
 const PLAN_DESCRIPTIONS: Record<PlanTier, string> = {
   free: "One dog of your own, and any dog that comes with a trainer's plan.",
-  pro: "Unlimited clients and dogs. If Pro ends, nothing is deleted and your families keep their plans.",
+  pro: "Care for and train as many dogs as you like. If Pro ends, nothing is deleted.",
 };
 
 function CreditsSection(): ReactElement {
