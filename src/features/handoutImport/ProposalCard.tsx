@@ -47,7 +47,7 @@ export const ProposalCard = memo(function ProposalCard({
   ] as const;
 
   return (
-    <View testID="proposal" className="gap-12 pt-16">
+    <View testID="proposal" className="gap-12 pt-24">
       <SectionBand />
       <View className="items-start gap-8 pt-4">
         <Heading color={isRejected ? "faint" : "text"}>{content.title}</Heading>

@@ -31,7 +31,7 @@ export function ElementsOfType({ type, onSelectType }: TypeTabsProps): ReactElem
 
   const header = (
     <View className="gap-8 pb-8">
-      <View className="flex-row flex-wrap gap-x-4">
+      <View className="-mx-12 flex-row flex-wrap">
         <Button
           label="Import a handout"
           icon="file-import-outline"

@@ -8,6 +8,7 @@ import { LoadState } from "@/components/ui/LoadState";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
+import { showToast } from "@/components/ui/Toast";
 import { removeLink } from "@/domain/methodology/links";
 import type { MethodElement } from "@/domain/records/element";
 import { routes } from "@/domain/routes";
@@ -19,6 +20,18 @@ import type { ElementLinks, ResolvedLink } from "./useElementLinks";
 
 function LinkRow({ label, link, source, otherEnd }: ResolvedLink): ReactElement {
   const { userId } = useCurrentUser();
+
+  async function unlinkElements(): Promise<void> {
+    await saveElementLinks(userId, source, removeLink(source.links, link));
+    showToast({
+      message: "Link removed.",
+      action: {
+        label: "Undo",
+        onPress: () => saveElementLinks(userId, source, source.links).catch(showErrorToast),
+      },
+    });
+  }
+
   return (
     <Row
       title={otherEnd.title}
@@ -30,9 +43,7 @@ function LinkRow({ label, link, source, otherEnd }: ResolvedLink): ReactElement 
           icon="link-off"
           label={`Remove link: ${label} ${otherEnd.title}`}
           variant="plain"
-          onPress={() =>
-            saveElementLinks(userId, source, removeLink(source.links, link)).catch(showErrorToast)
-          }
+          onPress={() => unlinkElements().catch(showErrorToast)}
         />
       }
     />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { Heading, Text } from "@/components/ui/Text";
 import { useDocument } from "@/data/useQuery";
 import { collections } from "@/domain/collections";
 import { FIRST_STARTER_ID } from "@/domain/methodology/starterLibrary/starterElement";
@@ -16,8 +16,9 @@ export function StarterLibraryCard(): ReactElement | null {
   if (status !== "ready" || starterElement) return null;
   return (
     <Card tone="hero">
-      <Text variant="label" color="on-hero" className="pb-4">
-        Want a head start? Get reward-based exercises with their skills, linked and ready to edit.
+      <Heading color="spark">Want a head start?</Heading>
+      <Text variant="detail" color="on-hero" className="pb-4">
+        Reward-based exercises, ready to edit.
       </Text>
       <StarterLibraryButton variant="spark" />
     </Card>

@@ -28,7 +28,7 @@ function listFilledSteps(drafts: StepDraft[]): string[] {
 /** Edits an ordered list of steps. A blank row stays on screen and is omitted from `value`. */
 export function StepsField({
   label,
-  hint = "Paste a numbered list and each item becomes a step.",
+  hint = "You can paste a whole numbered list.",
   error,
   value,
   onChange,

@@ -5,6 +5,9 @@ import { Text } from "@/components/ui/Text";
 import type { ElementType } from "@/domain/records/element";
 import { ORDERED_ELEMENT_TYPES } from "./elementGuidance";
 
+/** At most three tabs fit in a row. */
+const TAB_STYLE = { minWidth: "31%" } as const;
+
 export type TypeTabsProps = { type: ElementType; onSelectType: (type: ElementType) => void };
 
 export function TypeTabs({ type: selectedType, onSelectType }: TypeTabsProps): ReactElement {
@@ -18,8 +21,8 @@ export function TypeTabs({ type: selectedType, onSelectType }: TypeTabsProps): R
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelectType(type)}
-            style={{ minWidth: "26%" }}
-            className={`min-h-target grow items-center justify-center rounded-button px-8 active:opacity-70 ${isSelected ? "bg-spark" : "bg-well"}`}
+            style={TAB_STYLE}
+            className={`min-h-target grow items-center justify-center rounded-button px-4 active:opacity-70 ${isSelected ? "bg-spark" : "bg-well"}`}
           >
             <Text variant="label" color={isSelected ? "on-spark" : "soft"}>
               {ELEMENT_TYPES[type].pluralLabel}
