@@ -155,3 +155,15 @@ test("edits to a draft survive leaving the screen", async ({ openApp }) => {
   await expect(page.getByTestId("draft-change")).toHaveText([/Once a day → 3 times a day/]);
   await expect(getField(page, "Recap")).toHaveValue("In my own words.");
 });
+
+test("discarding a draft returns to the notes", async ({ openApp }) => {
+  const { trainer, session } = await seedVisit();
+  const page = await openApp(trainer, routes.sessionNotes(session.id));
+  await getField(page, "Notes").fill("Worked on the mat.");
+  await getButton(page, "Write by hand").click();
+
+  await getButton(page, "Discard the draft").click();
+  await getButton(page, "Discard").click();
+
+  await expect(getField(page, "Notes")).toHaveValue("Worked on the mat.");
+});

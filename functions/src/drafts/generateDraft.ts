@@ -11,7 +11,7 @@ import type { RequestContext } from "../core/handler";
 import type { SessionAssistant } from "./sessionAssistant";
 
 /** Covers transcription and drafting, and leaves the function time to store the outcome. */
-export const ASSISTANT_TIMEOUT_MS = 90_000;
+const ASSISTANT_TIMEOUT_MS = 90_000;
 
 export type GeneratedDraft = DraftContent & { transcript: string | null };
 

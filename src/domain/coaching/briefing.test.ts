@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
+import { buildLog, buildUndoLog } from "../../../dev/seed/logs";
 import { buildAssignment, buildPlan } from "../../../dev/seed/records";
 import { addDays, listDates } from "../dates";
-import { createLog, createUndoLog } from "../day/createLog";
 import { planTasks } from "../day/planTasks";
 import type { TrainingSession } from "../records/session";
-import type { LogInput, Outcome, Task } from "../records/task";
+import type { Outcome, Task } from "../records/task";
 import { findSessionForNotes, getBriefingStart } from "./briefingPeriod";
 import { groupHomeNotes } from "./homeNotes";
 import { buildPracticeGrid } from "./practiceGrid";
@@ -14,15 +14,10 @@ const TODAY = "2027-03-15";
 const assignment = buildAssignment({ frequencyPerDay: 2, currentStepIndex: 1 });
 const plan = buildPlan({ assignments: [assignment] });
 const [firstTask, secondTask] = planTasks(plan, TODAY);
-const logContext = { logId: "log", author: { authorId: "sam", authorName: "Sam" }, nowMs: 0, seenLogs: [] };
 
 function buildSession(startText: string, status = "planned") {
   const start = Date.parse(startText);
   return { id: startText, start, end: start + 3_600_000, status } as TrainingSession;
-}
-
-function buildLog(input: Partial<LogInput>, index = 0) {
-  return createLog(firstTask, input, { ...logContext, logId: `log${index}`, nowMs: index });
 }
 
 describe("getBriefingStart", () => {
@@ -102,17 +97,19 @@ describe("suggestStep", () => {
     [["tooHard", "easy", "tooHard"], "try an easier step"],
     [["tooHard", "ok", "ok", "tooHard"], undefined],
   ])("%j suggests %s", (outcomes, expected) => {
-    const logs = outcomes.map((outcome, index) => buildLog({ outcome }, index));
+    const logs = outcomes.map((outcome, index) => buildLog(firstTask, { outcome, nowMs: index }));
     expect(suggestStep(assignment, logs)?.advice).toBe(expected);
   });
 
   test("ignores the logs of an earlier step", () => {
-    const logs = [0, 1, 2].map((index) => buildLog({ outcome: "easy", stepIndex: 0 }, index));
+    const logs = [0, 1, 2].map((index) =>
+      buildLog(firstTask, { outcome: "easy", stepIndex: 0, nowMs: index }),
+    );
     expect(suggestStep(assignment, logs)).toBeNull();
   });
 
   test("names no step beyond the last", () => {
-    const logs = [0, 1, 2].map((index) => buildLog({ outcome: "easy" }, index));
+    const logs = [0, 1, 2].map((index) => buildLog(firstTask, { outcome: "easy", nowMs: index }));
     expect(suggestStep({ ...assignment, currentStepIndex: 2 }, logs)?.advice).toBe(
       "ready for something harder",
     );
@@ -120,8 +117,8 @@ describe("suggestStep", () => {
 });
 
 test("an undone flagged log is not among the notes", () => {
-  const log = buildLog({ isFlagged: true, note: "Growled." });
-  expect(groupHomeNotes([log, createUndoLog(log, logContext)], [])).toEqual({
+  const log = buildLog(firstTask, { isFlagged: true, note: "Growled." });
+  expect(groupHomeNotes([log, buildUndoLog(log)], [])).toEqual({
     flagged: [],
     quickEntries: [],
     logNotes: [],

@@ -50,7 +50,8 @@ export function formatClientNeeds(needs: ClientNeeds): string {
     needs.flagCount > 0 && formatCount(needs.flagCount, "flagged note"),
     needs.questionCount > 0 && formatCount(needs.questionCount, "open question"),
     needs.quietDayCount > 0 && `Quiet for ${needs.quietDayCount} days`,
-    needs.declinePoints > 0 && `Down ${needs.declinePoints} points`,
+    // Silence already explains a decline.
+    needs.quietDayCount === 0 && needs.declinePoints > 0 && `Down ${needs.declinePoints} points`,
   ]);
 }
 

@@ -40,7 +40,7 @@ function AddNotesButton({ dog }: { dog: Dog }): ReactElement {
     <Button
       label="Add session notes"
       icon="microphone-outline"
-      isDisabled={recentSessions.status === "loading"}
+      isDisabled={recentSessions.status === "loading" && todaysSessions.length === 0}
       onPress={openNotes}
     />
   );

@@ -31,7 +31,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement | null {
     <Row
       leading={<Avatar name={summary.dogName} />}
       title={summary.dogName}
-      subtitle={joinDetails([date, STATE_LABELS[draft.state]])}
+      subtitle={joinDetails([STATE_LABELS[draft.state], `started ${date}`])}
       onPress={() => router.push(routes.sessionNotes(draft.id))}
     />
   );
