@@ -3,7 +3,7 @@ import type { Query } from "@/domain/query";
 import type { WithId } from "@/domain/records/fields";
 import { useQuery, type QueryOptions, type QueryResult } from "./useQuery";
 
-export type PagedResult<Item> = QueryResult<Item[]> & { hasMore: boolean; loadMore: () => void };
+type PagedResult<Item> = QueryResult<Item[]> & { hasMore: boolean; loadMore: () => void };
 
 type PagingOptions = QueryOptions & { cacheName: string; pageSize: number; firstPageSize?: number };
 

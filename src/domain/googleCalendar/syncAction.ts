@@ -12,7 +12,7 @@ export type CalendarEvent = {
   times: SessionTimes | null;
 };
 
-export type SyncAction =
+type SyncAction =
   | { type: "none" | "createEvent" }
   | { type: "updateEvent" | "deleteEvent"; event: CalendarEvent }
   | { type: "changeSession"; change: SessionTimes | { status: "cancelled" } }

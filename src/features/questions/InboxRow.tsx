@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { RecencyLabel } from "@/components/RecencyLabel";
 import { Avatar } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Row";
@@ -12,7 +12,11 @@ import { useCurrentUser } from "../account/CurrentUserContext";
 import { useRecentTime } from "../account/useRecentTime";
 import { useThread } from "./useThread";
 
-export function InboxRow({ summary, threadId, lastMessageAt }: InboxEntry): ReactElement {
+export const InboxRow = memo(function InboxRow({
+  summary,
+  threadId,
+  lastMessageAt,
+}: InboxEntry): ReactElement {
   const { userId } = useCurrentUser();
   const formatRecentTime = useRecentTime();
   const { data: thread, isUnread } = useThread(summary.id, threadId);
@@ -33,4 +37,4 @@ export function InboxRow({ summary, threadId, lastMessageAt }: InboxEntry): Reac
       </Text>
     </Row>
   );
-}
+});

@@ -29,7 +29,7 @@ export function InboxScreen(): ReactElement {
         sections={sections}
         keyExtractor={({ summary, threadId }) => getThreadKey(summary.id, threadId)}
         initialNumToRender={10}
-        windowSize={3}
+        windowSize={2}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         renderItem={({ item }) => <InboxRow {...item} />}

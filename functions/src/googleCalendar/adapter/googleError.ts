@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export type GoogleErrorKind =
+type GoogleErrorKind =
   /** The grant was revoked or has expired, or an authorization code was refused. */
   | "invalidGrant"
   /** Status 404. */
