@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { EMPTY_AVAILABILITY, replaceWindows } from "@/domain/arranging/availability";
 import { collections } from "@/domain/collections";
 import { ALL_WEEKDAYS } from "@/domain/dates";
@@ -6,6 +6,7 @@ import { seedFamily } from "../../dev/seed/dogs";
 import { seedAssignment, seedRecord } from "../../dev/seed/plans";
 import { buildElement } from "../../dev/seed/records";
 import { parseWindows } from "../unit/arranging";
+import { dragHandle } from "./dragHandle";
 import { expect, getButton, getField, getVisibleText, test } from "./fixtures";
 
 /** Biscuit has the 15-minute exercises Recall and Settle, and the household has `windowTexts` every day. */
@@ -22,21 +23,6 @@ async function seedOwner(...windowTexts: string[]) {
 async function acceptAndOpenToday(page: Page) {
   await getButton(page, "Use this plan").click();
   await page.getByRole("tab", { name: "Today" }).click();
-}
-
-async function dragBelow(page: Page, title: string, target: Locator) {
-  const handle = getButton(page, `Move ${title}`);
-  await expect(handle).toBeVisible();
-  await expect(page.getByTestId("sortable-placeholder")).toHaveCount(0);
-  await handle.hover();
-  const handleBox = (await handle.boundingBox())!;
-  const targetBox = (await target.boundingBox())!;
-  await page.mouse.down();
-  // A row grows once the hold has activated its drag.
-  await expect.poll(async () => (await handle.boundingBox())?.height).toBeGreaterThan(handleBox.height);
-  await page.mouse.move(handleBox.x + handleBox.width / 2, targetBox.y + targetBox.height, { steps: 25 });
-  await expect.poll(async () => (await target.boundingBox())?.y).toBeLessThan(targetBox.y);
-  await page.mouse.up();
 }
 
 test("check 3: with 18:00–19:00 free, two 15-minute exercises are arranged at 18:00 and 18:25", async ({
@@ -58,7 +44,7 @@ test("dragging within a window swaps two exercises", async ({ openApp }) => {
   const page = await openApp(await seedOwner("18:00-19:00"), "/plan");
   await getButton(page, "Arrange my day").click();
 
-  await dragBelow(page, "Recall", getButton(page, "Move Settle"));
+  await dragHandle(page, getButton(page, "Move Recall"), getButton(page, "Move Settle"));
   await expect(getVisibleText(page, "18:25 · 15 min · Set by you")).toBeVisible();
   await acceptAndOpenToday(page);
 
@@ -69,7 +55,11 @@ test("dragging moves an exercise to another window", async ({ openApp }) => {
   const page = await openApp(await seedOwner("07:00-08:00", "18:00-19:00"), "/plan");
   await getButton(page, "Arrange my day").click();
 
-  await dragBelow(page, "Recall", page.getByRole("heading", { name: "Free 18:00–19:00" }));
+  await dragHandle(
+    page,
+    getButton(page, "Move Recall"),
+    page.getByRole("heading", { name: "Free 18:00–19:00" }),
+  );
   await expect(getVisibleText(page, "18:00 · 15 min · Set by you")).toBeVisible();
   await acceptAndOpenToday(page);
 
@@ -112,7 +102,7 @@ test("a drop into a window without room is refused, and the row returns", async 
   await getButton(page, "Arrange my day").click();
   const heading = page.getByRole("heading", { name: "Free 18:00–18:10" });
 
-  await dragBelow(page, "Recall", heading);
+  await dragHandle(page, getButton(page, "Move Recall"), heading);
 
   await expect(page.getByRole("status")).toHaveText("There isn't enough free time there for Recall.");
   await expect

@@ -20,7 +20,7 @@ function describeTasks(tasks: Task[]): string {
   const untimedCount = tasks.filter(({ scheduledTime }) => scheduledTime === null).length;
   return joinDetails([
     practiceMin > 0 && `${practiceMin} min of practice`,
-    untimedCount > 0 ? `${untimedCount} without a time` : "Everything has a time",
+    untimedCount > 0 ? `${untimedCount} without a time` : "All arranged",
   ]);
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { AddButton } from "@/components/AddButton";
 import { useFormatter } from "@/components/FormatterContext";
-import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
@@ -94,16 +94,7 @@ export function RestDaysSection({ dog, schedule }: RestDaysProps): ReactElement 
     saveSchedule(dog, removeRestRange(schedule, range)).catch(showErrorToast);
   }
 
-  const addButton = (
-    <Button
-      label="Add"
-      accessibilityLabel="Add rest days"
-      icon="plus"
-      variant="secondary"
-      isCompact
-      onPress={() => setIsAdding(true)}
-    />
-  );
+  const addButton = <AddButton accessibilityLabel="Add rest days" onPress={() => setIsAdding(true)} />;
   return (
     <Section title="Rest days" trailing={isOwner && addButton}>
       <Text color="soft">{EXPLANATION}</Text>

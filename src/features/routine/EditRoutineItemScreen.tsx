@@ -2,10 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { goBack } from "@/components/navigation";
 import { TASK_KINDS } from "@/components/taskKinds";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
-import { LoadState } from "@/components/ui/LoadState";
-import { Screen } from "@/components/ui/Screen";
 import { useQuery } from "@/data/useQuery";
 import { deleteRecord } from "@/data/writes";
 import { useToday } from "@/device/clock";
@@ -18,6 +15,7 @@ import { usePlan } from "../dogs/usePlan";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { FormScreen } from "../forms/FormContainers";
 import { useEnsureCanEdit } from "../plan/useEnsureCanEdit";
+import { NotInPlanScreen } from "../tasks/NotInPlanScreen";
 import { RoutineItemFields } from "./RoutineItemFields";
 import { useRoutineForm } from "./useRoutineForm";
 
@@ -71,18 +69,7 @@ function EditItem({ dog }: { dog: Dog }): ReactElement {
   const { data: plan, status } = usePlan(dog.id);
   const item = plan.routineItems.find(({ id }) => id === itemId);
   if (item) return <EditItemForm key={item.id} dog={dog} item={item} />;
-  return (
-    <Screen title={FALLBACK_TITLE}>
-      <LoadState status={status} />
-      {status === "ready" && (
-        <EmptyState
-          icon="calendar-remove-outline"
-          message={`This is no longer in ${dog.name}'s plan.`}
-          action={{ label: "Go back", onPress: goBack }}
-        />
-      )}
-    </Screen>
-  );
+  return <NotInPlanScreen title={FALLBACK_TITLE} status={status} />;
 }
 
 export function EditRoutineItemScreen(): ReactElement {

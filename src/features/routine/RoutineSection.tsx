@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { AddButton } from "@/components/AddButton";
 import { useFormatter } from "@/components/FormatterContext";
 import { TASK_KINDS } from "@/components/taskKinds";
-import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -42,12 +42,8 @@ export function RoutineSection({ dog, items, category }: RoutineSectionProps): R
     category === "medication" ? kind === "medication" : kind !== "medication",
   );
   const addButton = (
-    <Button
-      label="Add"
+    <AddButton
       accessibilityLabel={addLabel}
-      icon="plus"
-      variant="secondary"
-      isCompact
       onPress={() => router.push(routes.newRoutineItem(dog.id, initialKind))}
     />
   );
