@@ -43,6 +43,7 @@ export default {
     plugin(({ addBase }) =>
       addBase({
         ":root": createColorVariables(palettes.light),
+        "input::placeholder, textarea::placeholder": { color: "var(--color-faint)" },
         "@media (prefers-color-scheme: dark)": { ":root": createColorVariables(palettes.dark) },
       }),
     ),
