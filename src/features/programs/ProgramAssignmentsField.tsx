@@ -1,23 +1,23 @@
 import { useState, type ReactElement } from "react";
 import { AddButton } from "@/components/AddButton";
 import { FieldError, type InputProps } from "@/components/ui/FieldFrame";
+import { LoadState } from "@/components/ui/LoadState";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { ASSIGNABLE_ELEMENT_TYPES, type MethodElement } from "@/domain/records/element";
+import { ASSIGNABLE_ELEMENT_TYPES } from "@/domain/records/element";
 import { DEFAULT_ASSIGNMENT_SCHEDULE } from "@/domain/training/assignments";
 import type { ScheduledElement } from "@/domain/training/programs";
 import { ElementPickerSheet } from "../training/ElementPickerSheet";
 import { ScheduledElementList } from "../training/ScheduledElementList";
-
-type ProgramAssignmentsFieldProps = InputProps<ScheduledElement[]> & { elements: MethodElement[] };
+import { useProgramElements } from "./useProgramElements";
 
 export function ProgramAssignmentsField({
   label,
   error,
-  elements,
   value,
   onChange,
-}: ProgramAssignmentsFieldProps): ReactElement {
+}: InputProps<ScheduledElement[]>): ReactElement {
+  const { elements, status } = useProgramElements(value);
   const [isPicking, setIsPicking] = useState(false);
   return (
     <Section
@@ -29,6 +29,7 @@ export function ProgramAssignmentsField({
       ) : (
         <ScheduledElementList elements={elements} value={value} onChange={onChange} isRemovable />
       )}
+      <LoadState status={status} />
       <FieldError message={error} />
       {isPicking && (
         <ElementPickerSheet

@@ -13,17 +13,16 @@ import { collections } from "@/domain/collections";
 import { combineStatuses, type LoadStatus } from "@/domain/loadStatus";
 import type { MethodElement } from "@/domain/records/element";
 import { routes } from "@/domain/routes";
-import { isAssignable } from "@/domain/training/assignments";
 import { programContentSchema, type ProgramContent } from "@/domain/training/programs";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { Field } from "../forms/Field";
 import { FormScreen } from "../forms/FormContainers";
 import { useAppForm } from "../forms/useAppForm";
-import { useElements } from "../methodology/useElements";
 import { ProgramAssignmentsField } from "./ProgramAssignmentsField";
 import { ProgramMilestonesField } from "./ProgramMilestonesField";
 import { describeMissingElements } from "./programText";
+import { useProgramElements } from "./useProgramElements";
 
 type ProgramFormProps = {
   title: string;
@@ -38,7 +37,7 @@ function ProgramForm({ title, savedProgramId, content, elements }: ProgramFormPr
   const [programId] = useState(() => savedProgramId ?? createId());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const assignments = content.assignments.filter(({ elementId }) =>
-    elements.some((element) => element.id === elementId && isAssignable(element)),
+    elements.some((element) => element.id === elementId),
   );
   const missingCount = content.assignments.length - assignments.length;
   const form = useAppForm({
@@ -83,7 +82,7 @@ function ProgramForm({ title, savedProgramId, content, elements }: ProgramFormPr
         {(input) => <TextField label="Title" placeholder="Puppy foundations" {...input} />}
       </Field>
       <Field form={form} name="assignments">
-        {(input) => <ProgramAssignmentsField label="Exercises" elements={elements} {...input} />}
+        {(input) => <ProgramAssignmentsField label="Exercises" {...input} />}
       </Field>
       <Field form={form} name="milestones">
         {(input) => <ProgramMilestonesField label="Milestones" {...input} />}
@@ -108,16 +107,16 @@ type ProgramEditorProps = Pick<ProgramFormProps, "title" | "savedProgramId"> & {
   status: LoadStatus;
 };
 
-/** Shows the program form once its `content` and the user's elements have loaded. */
+/** Shows the program form once its `content` and the elements that it refers to have loaded. */
 export function ProgramEditor({
   content,
   status: contentStatus,
   ...formProps
 }: ProgramEditorProps): ReactElement {
-  const elements = useElements();
-  const status = combineStatuses(elements, { status: contentStatus });
+  const programElements = useProgramElements(content?.assignments ?? []);
+  const status = combineStatuses(programElements, { status: contentStatus });
   if (status === "ready" && content)
-    return <ProgramForm {...formProps} content={content} elements={elements.data} />;
+    return <ProgramForm {...formProps} content={content} elements={programElements.elements} />;
   return (
     <Screen title={formProps.title} backHref={routes.programs}>
       <LoadState status={status} />

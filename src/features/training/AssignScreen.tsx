@@ -120,7 +120,7 @@ function AssignForm({ dog }: { dog: Dog }): ReactElement {
         <SearchField label="Search your methodology" value={searchText} onChange={setSearchText} />
       </View>
       <ElementChecklist
-        elements={search.matches}
+        search={search}
         selectedIds={selectedIds}
         assignedIds={assignedIds}
         onToggle={toggleElement}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import { collections } from "@/domain/collections";
 import { routes } from "@/domain/routes";
@@ -9,7 +9,7 @@ import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 test("assigning sends the chosen element with its schedule", async () => {
@@ -29,6 +29,21 @@ test("assigning sends the chosen element with its schedule", async () => {
       assignments: [expect.objectContaining({ elementId: "settle", frequencyPerDay: 2 })],
     }),
   );
+});
+
+test("a search finds an element beyond the first page", async () => {
+  const { dog, userId } = signInWithDog("trainer");
+  for (let index = 10; index < 50; index += 1) {
+    fakeBackend.addRecord(
+      collections.elements(userId),
+      buildElement({ id: `element${index}`, title: `Game ${index}` }),
+    );
+  }
+  await renderApp(routes.assignElement(dog.id));
+
+  fireEvent.changeText(await screen.findByLabelText("Search your methodology"), "game 49");
+
+  expect(await screen.findByRole("checkbox", { name: /Game 49/ })).toBeOnTheScreen();
 });
 
 test("printing hands the plan to the system's print dialog", async () => {

@@ -2,16 +2,18 @@ import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 import { ELEMENT_TYPES } from "@/components/elementTypes";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LoadState } from "@/components/ui/LoadState";
 import { Row } from "@/components/ui/Row";
 import { SCREEN_CONTENT_STYLE } from "@/components/ui/ScreenFrame";
 import type { MethodElement } from "@/domain/records/element";
 import { formatCount, joinDetails } from "@/domain/text";
 import { spacing } from "@/theme/dimensions";
+import type { ElementSearch } from "./useElementSearch";
 
 const CONTENT_STYLE = { ...SCREEN_CONTENT_STYLE, gap: spacing[2] };
 
 type ElementChecklistProps = {
-  elements: MethodElement[];
+  search: ElementSearch;
   selectedIds: string[];
   /** Listed, but not selectable. */
   assignedIds: string[];
@@ -19,7 +21,7 @@ type ElementChecklistProps = {
 };
 
 export function ElementChecklist({
-  elements,
+  search,
   selectedIds,
   assignedIds,
   onToggle,
@@ -41,14 +43,20 @@ export function ElementChecklist({
 
   return (
     <FlatList
-      data={elements}
+      data={search.matches}
+      onEndReached={search.loadNextPage}
       renderItem={({ item }) => renderElement(item)}
       initialNumToRender={12}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={CONTENT_STYLE}
-      ListEmptyComponent={<EmptyState icon="magnify" message="Nothing matches that search." />}
+      ListEmptyComponent={
+        search.matchStatus === "ready" ? (
+          <EmptyState icon="magnify" message="Nothing matches that search." />
+        ) : null
+      }
+      ListFooterComponent={<LoadState status={search.matchStatus} />}
     />
   );
 }

@@ -75,7 +75,7 @@ export function ElementPickerSheet({
   children,
 }: ElementPickerSheetProps): ReactElement {
   const [searchText, setSearchText] = useState("");
-  const { matches, status } = useElementSearch(types, searchText);
+  const { matches, matchStatus: status, loadNextPage } = useElementSearch(types, searchText);
   const options = matches.filter((element) => !excludedIds.includes(element.id));
   const includesSkills = types.includes("skill");
   const normalizedSearchText = normalizeSearchText(searchText);
@@ -110,13 +110,19 @@ export function ElementPickerSheet({
             onPress={() => onPick(element)}
           />
         )}
-        ListHeaderComponent={<LoadState status={status} />}
+        onEndReached={loadNextPage}
         ListEmptyComponent={
           status === "ready" && !canAddSkill ? (
             <EmptyState icon="magnify" message={getEmptyMessage(searchText, includesSkills)} />
           ) : null
         }
-        ListFooterComponent={canAddSkill ? <NewSkillRow title={searchText.trim()} onPick={onPick} /> : null}
+        ListFooterComponent={
+          canAddSkill ? (
+            <NewSkillRow title={searchText.trim()} onPick={onPick} />
+          ) : (
+            <LoadState status={status} />
+          )
+        }
       />
       {children}
     </Sheet>
