@@ -6,7 +6,7 @@ import { seedHistory } from "../../dev/seed/history";
 import { PILL_FIELDS } from "../../dev/seed/logs";
 import { seedRoutineItem } from "../../dev/seed/plans";
 import { seedUser } from "../../dev/seed/users";
-import { expect, getButton, setOnline, test } from "./fixtures";
+import { expect, getButton, getVisibleText, setOnline, test } from "./fixtures";
 import { getTaskRow, resumeAppAt, startClockAt } from "./todayPage";
 
 function expectTodayToBe(page: Page, date: string) {
@@ -50,4 +50,17 @@ test("case 3: an app that leaves at 23:50 and returns offline at 07:00 shows the
   await expectTodayToBe(page, addDays(date, 1));
   await expect(getButton(page, "Log Breakfast")).toBeVisible();
   await expect(getButton(page, "Log Fluoxetine")).toBeVisible();
+});
+
+test("offline, a past day that was never loaded shows the plan", async ({ openApp }) => {
+  const { owner, dog } = await seedFamily({ ageDays: 7 });
+  await seedRoutineItem(dog);
+  const page = await openApp(owner);
+  await expect(getButton(page, "Log Breakfast")).toBeVisible();
+  await setOnline(page, false);
+
+  await getButton(page, "Previous week").click();
+
+  await expect(getVisibleText(page, "Other people's logs for this day will appear")).toBeVisible();
+  await expect(getButton(page, "Log Breakfast")).toBeVisible();
 });

@@ -7,7 +7,8 @@ import { seedHistory } from "../../dev/seed/history";
 import { PILL_FIELDS } from "../../dev/seed/logs";
 import { seedAssignment, seedElement, seedRecord, seedRoutineItem } from "../../dev/seed/plans";
 import { seedTrainer } from "../../dev/seed/users";
-import { commitWrites, updateRecord } from "../../functions/src/core/database";
+import { PUSH_OPT_IN_KEY } from "../../dev/standIns/push/testOptIn";
+import { commitWrites, getRecord, updateRecord } from "../../functions/src/core/database";
 import { expect, getButton, getField, getVisibleText, setOnline, test } from "../e2e/fixtures";
 import { getRadio, getReminderBanner, getTaskRow, openTaskRow, startClockAt } from "../e2e/todayPage";
 import { inspectScreen, LONG_DOG_NAME, LONG_PERSON_NAME, LONG_TITLE } from "./inspectScreen";
@@ -114,6 +115,7 @@ test("an empty day, warnings and long names", async ({ openApp }) => {
 
   await seedDayWithWarnings(dog, owner);
   await expect(getTaskRow(page, "Fluoxetine")).toContainText("each logged this dose");
+  await expect(getTaskRow(page, "Brush teeth")).toContainText("No free time");
   await expect(getReminderBanner(page)).toBeVisible();
   await inspectScreen(page, "today-reminder");
   await getButton(page, "Dismiss reminder").click();
@@ -129,7 +131,13 @@ test("an empty day, warnings and long names", async ({ openApp }) => {
   await openTaskRow(page, "Flea tablet");
   await expect(getButton(page, "Mark given")).toBeVisible();
   await inspectScreen(page, "today-task-overdue");
+  await page.evaluate((key) => localStorage.setItem(key, "true"), PUSH_OPT_IN_KEY);
   await page.goto(routes.notificationSettings);
   await expect(page.getByRole("switch", { name: "Meals" })).toBeVisible();
   await inspectScreen(page, "today-notification-settings");
+  await page.getByRole("switch", { name: "Session recaps", checked: true }).click();
+  await expect
+    .poll(() => getRecord(collections.profiles, owner.id))
+    .toMatchObject({ mutedNoticeKinds: ["recap"] });
+  await inspectScreen(page, "today-alert-settings");
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fakeNotifications } from "expo-notifications";
 import { watchAuthState } from "@/data/auth/authState";
 import { collections } from "@/domain/collections";
-import { getEpochMs, getLocalDate, getLocalTime, MINUTE_MS } from "@/domain/dates";
+import { getEpochMs, getLocalTime, MINUTE_MS } from "@/domain/dates";
 import { planTasks } from "@/domain/day/planTasks";
 import { routes } from "@/domain/routes";
 import { buildLog, PILL_FIELDS } from "../../../dev/seed/logs";
@@ -89,13 +89,14 @@ test("signing out cancels every reminder", async () => {
 test("the reminder that started the app opens its task", async () => {
   const { dog } = signInWithDog();
   fakeBackend.addRecord(collections.routineItems(dog.id), walk);
-  const taskId = `${getLocalDate(Date.now(), TIMEZONE)}_walk_slot1`;
+  const taskId = `${DATE}_walk_slot1`;
   fakeNotifications.tapNotification({
     identifier: "reminder_walk",
     content: { data: { dogId: dog.id, taskId } },
   });
 
   await renderApp(routes.start);
+  await setClock("12:01");
 
   expect(await screen.findByRole("button", { name: "Mark done" })).toBeOnTheScreen();
 });

@@ -41,11 +41,7 @@ export function TaskSummary({ dog, task, pendingMessage, lastSyncText }: TaskSum
         <Banner tone="caution" message={formatDoubleDoseWarning(doubleDoseLogs)} />
       )}
       {task.kind === "medication" && lastSyncText !== null && (
-        <Banner
-          tone="caution"
-          icon="sync-alert"
-          message={`${lastSyncText}. Someone may have logged it since.`}
-        />
+        <Banner tone="caution" icon="sync-alert" message={`${lastSyncText}. There may be newer logs.`} />
       )}
     </>
   );

@@ -2,81 +2,78 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { QUICK_ENTRY_KINDS, TASK_KINDS } from "@/components/taskKinds";
-import { Button } from "@/components/ui/Button";
+import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Section } from "@/components/ui/Section";
-import { Sheet } from "@/components/ui/Sheet";
 import type { LocalDate } from "@/domain/dates";
 import type { Dog } from "@/domain/records/dog";
 import { quickEntryKindSchema, type QuickEntryKind } from "@/domain/records/task";
 import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
-import { QuickEntrySheet } from "../tasks/QuickEntrySheet";
+import { FormSheet } from "../forms/FormContainers";
+import { QuickEntryFields, useQuickEntryForm } from "../tasks/quickEntryForm";
 
 const REPEATING_KINDS = ["meal", "walk", "medication", "management"] as const;
+
+function MenuSection({ title, options }: { title: string; options: ButtonProps[] }): ReactElement {
+  return (
+    <Section title={title} hasBand={false}>
+      <View className="flex-row flex-wrap gap-8">
+        {options.map((option) => (
+          <Button key={option.label} variant="secondary" className="grow" {...option} />
+        ))}
+      </View>
+    </Section>
+  );
+}
 
 type AddSheetProps = { dog: Dog; date: LocalDate; today: LocalDate; onClose: () => void };
 
 /** Offers plan items to the owner, and quick entries to everyone unless `date` is in the future. */
 export function AddSheet({ dog, date, today, onClose }: AddSheetProps): ReactElement {
   const isOwner = useCurrentUser().userId === dog.ownerId;
+  const form = useQuickEntryForm({ dog, date, onSaved: onClose });
   const [entryKind, setEntryKind] = useState<QuickEntryKind | null>(null);
+  const isMenuShown = entryKind === null;
   // A plan change does not affect past days.
   const oneOffDate = date > today ? date : today;
 
-  function openForm(href: string): void {
+  function openPlanForm(href: string): void {
     onClose();
     router.push(href);
   }
 
+  function startQuickEntry(kind: QuickEntryKind): void {
+    form.reset({ ...form.getValues(), kind });
+    setEntryKind(kind);
+  }
+
+  const planOptions = [
+    ...REPEATING_KINDS.map((kind) => ({
+      ...TASK_KINDS[kind],
+      onPress: () => openPlanForm(routes.newRoutineItem(dog.id, kind)),
+    })),
+    {
+      ...TASK_KINDS.custom,
+      label: "One-off task",
+      onPress: () => openPlanForm(routes.newRoutineItem(dog.id, "custom", oneOffDate)),
+    },
+  ];
+  const entryOptions = quickEntryKindSchema.options.map((kind) => ({
+    ...QUICK_ENTRY_KINDS[kind],
+    onPress: () => startQuickEntry(kind),
+  }));
+
   return (
-    <Sheet title="Add" onClose={onClose}>
-      {isOwner && (
-        <Section title="To the plan" hasBand={false}>
-          <View className="flex-row flex-wrap gap-8">
-            {REPEATING_KINDS.map((kind) => (
-              <Button
-                key={kind}
-                {...TASK_KINDS[kind]}
-                variant="secondary"
-                className="grow"
-                onPress={() => openForm(routes.newRoutineItem(dog.id, kind))}
-              />
-            ))}
-            <Button
-              label="One-off task"
-              icon={TASK_KINDS.custom.icon}
-              variant="secondary"
-              className="grow"
-              onPress={() => openForm(routes.newRoutineItem(dog.id, "custom", oneOffDate))}
-            />
-          </View>
-        </Section>
-      )}
-      {date <= today && (
-        <Section title="Something that happened" hasBand={false}>
-          <View className="flex-row flex-wrap gap-8">
-            {quickEntryKindSchema.options.map((kind) => (
-              <Button
-                key={kind}
-                {...QUICK_ENTRY_KINDS[kind]}
-                variant="secondary"
-                className="grow"
-                onPress={() => setEntryKind(kind)}
-              />
-            ))}
-          </View>
-        </Section>
-      )}
-      {/* iOS presents a second modal only from inside the first. */}
-      {entryKind !== null && (
-        <QuickEntrySheet
-          dog={dog}
-          date={date}
-          kind={entryKind}
-          onClose={() => setEntryKind(null)}
-          onSaved={onClose}
-        />
-      )}
-    </Sheet>
+    <FormSheet
+      title={isMenuShown ? "Add" : QUICK_ENTRY_KINDS[entryKind].label}
+      form={form}
+      submitLabel="Save"
+      isSubmitHidden={isMenuShown}
+      onClose={onClose}
+    >
+      {isMenuShown && isOwner && <MenuSection title="To the plan" options={planOptions} />}
+      {isMenuShown && date <= today && <MenuSection title="Something that happened" options={entryOptions} />}
+      {!isMenuShown && <QuickEntryFields form={form} dog={dog} />}
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { QUICK_ENTRY_KINDS } from "@/components/taskKinds";
+import type { z } from "zod";
 import { TextField } from "@/components/ui/TextField";
 import { showToast } from "@/components/ui/Toast";
 import { createId } from "@/data/ids";
@@ -11,8 +11,7 @@ import type { Dog } from "@/domain/records/dog";
 import { quickEntrySchema, type QuickEntryKind } from "@/domain/records/task";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { Field } from "../forms/Field";
-import { FormSheet } from "../forms/FormContainers";
-import { useAppForm } from "../forms/useAppForm";
+import { useAppForm, type AppForm } from "../forms/useAppForm";
 import { FlagToggle } from "./FlagToggle";
 
 const NOTE_PLACEHOLDERS: Record<QuickEntryKind, string> = {
@@ -26,29 +25,25 @@ const NOTE_PLACEHOLDERS: Record<QuickEntryKind, string> = {
 const formSchema = quickEntrySchema
   .pick({ kind: true, note: true, isFlagged: true })
   .refine(({ kind, note }) => kind !== "note" || note !== "", { path: ["note"], error: "Write your note." });
+type FormValues = z.infer<typeof formSchema>;
 
-type QuickEntrySheetProps = {
+type QuickEntryFormOptions = {
   dog: Dog;
   date: LocalDate;
-  kind: QuickEntryKind;
-  initialNote?: string;
-  onClose: () => void;
-  /** Runs in place of `onClose` after saving. */
-  onSaved?: () => void;
+  initialValues?: Partial<FormValues>;
+  onSaved: () => void;
 };
 
-export function QuickEntrySheet({
+export function useQuickEntryForm({
   dog,
   date,
-  kind,
-  initialNote = "",
-  onClose,
-  onSaved = onClose,
-}: QuickEntrySheetProps): ReactElement {
+  initialValues,
+  onSaved,
+}: QuickEntryFormOptions): AppForm<FormValues> {
   const { author } = useCurrentUser();
-  const form = useAppForm({
+  return useAppForm({
     schema: formSchema,
-    defaultValues: { kind, note: initialNote, isFlagged: false },
+    defaultValues: { kind: "note", note: "", isFlagged: false, ...initialValues },
     async onSubmit(values) {
       const entry = { ...values, ...author, id: createId(), date, createdAt: Date.now() };
       await saveRecord(collections.quickEntries(dog.id), entry, `Your entry for ${dog.name}`);
@@ -57,16 +52,18 @@ export function QuickEntrySheet({
       onSaved();
     },
   });
+}
+
+export function QuickEntryFields({ form, dog }: { form: AppForm<FormValues>; dog: Dog }): ReactElement {
+  const placeholder = NOTE_PLACEHOLDERS[form.getValues("kind")];
   return (
-    <FormSheet title={QUICK_ENTRY_KINDS[kind].label} form={form} submitLabel="Save" onClose={onClose}>
+    <>
       <Field form={form} name="note">
-        {(input) => (
-          <TextField label="What happened?" placeholder={NOTE_PLACEHOLDERS[kind]} multiline {...input} />
-        )}
+        {(input) => <TextField label="What happened?" placeholder={placeholder} multiline {...input} />}
       </Field>
       <Field form={form} name="isFlagged">
         {(input) => <FlagToggle dog={dog} {...input} />}
       </Field>
-    </FormSheet>
+    </>
   );
 }
