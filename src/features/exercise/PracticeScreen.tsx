@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { goBack } from "@/components/navigation";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import { useToday } from "@/device/clock";
 import { playLogHaptic } from "@/device/haptics";
 import { isCompleted } from "@/domain/day/foldLogs";
 import { summarizePractice, TRY_COUNT } from "@/domain/day/practice";
@@ -13,9 +12,9 @@ import { DogRoute } from "../dogs/DogRoute";
 import { DiscardGuard } from "../forms/DiscardGuard";
 import { LabeledCard } from "../tasks/LabeledCard";
 import { LogSheet } from "../tasks/LogSheet";
-import { QuickEntrySheet } from "../tasks/QuickEntrySheet";
 import { AssignmentRoute } from "./AssignmentRoute";
 import { StepRow, type ExerciseProps } from "./ExerciseInstructions";
+import { ExtraPracticeSheet } from "./ExtraPracticeSheet";
 import { PracticeTimer } from "./PracticeTimer";
 import { TryTally } from "./TryTally";
 import { useAssignmentTask } from "./useAssignmentTask";
@@ -27,7 +26,6 @@ type Stage = "practicing" | "loggingTask" | "loggingExtraPractice" | "saved";
 function Practice({ dog, assignment }: ExerciseProps): ReactElement {
   // A browser can refuse the wake lock, and releasing it would then reject.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const today = useToday(dog.timezone);
   const task = useAssignmentTask(dog, assignment.id);
   const stopwatch = useStopwatch();
   const [tries, setTries] = useState<boolean[]>([]);
@@ -95,10 +93,8 @@ function Practice({ dog, assignment }: ExerciseProps): ReactElement {
         <LogSheet dog={dog} task={task} initialInput={result} {...sheetHandlers} />
       )}
       {stage === "loggingExtraPractice" && (
-        <QuickEntrySheet
+        <ExtraPracticeSheet
           dog={dog}
-          date={today}
-          kind="practice"
           initialNote={`${assignment.title}, ${result.durationMin} min. ${result.note}`}
           {...sheetHandlers}
         />
