@@ -77,6 +77,7 @@ test("a member removed while offline loses the dog and its cached copy, and sees
   await seedRoutineItem(dog);
   await seedRoutineItem(dog, { kind: "medication", title: "Fluoxetine", times: ["20:00"] });
   const helperPage = await openApp(helper);
+  await expect(getButton(helperPage, "Log Breakfast")).toBeVisible();
   await expect.poll(() => readDeviceStorage(helperPage)).toContain("Fluoxetine");
   await setOnline(helperPage, false);
   await getButton(helperPage, "Log Breakfast").click();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
@@ -7,7 +7,8 @@ async function pressSubscribe() {
   signInWithDog();
   fakeBackend.callServer.mockResolvedValue({ url: "https://example.com/feed.ics" });
   await renderApp("/calendar-link");
-  fireEvent.press(await screen.findByRole("button", { name: "Add to my calendar" }));
+  const button = await screen.findByRole("button", { name: "Add to my calendar" });
+  await act(async () => fireEvent.press(button));
 }
 
 test("subscribing opens the link with the webcal scheme", async () => {
