@@ -48,6 +48,8 @@ const config: ExpoConfig = {
       // Without it, a medication reminder can be an hour late.
       "android.permission.SCHEDULE_EXACT_ALARM",
     ],
+    // Expo's template requests it, and the app never draws over other apps.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     intentFilters: listAppLinks().map(({ host, pathPrefixes }) => ({
       action: "VIEW",
       autoVerify: true,

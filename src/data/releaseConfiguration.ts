@@ -11,7 +11,7 @@ const variablesSchema = z.object({
   TREATPOUCH_SUPPORT_EMAIL: z.string().trim().optional(),
 });
 
-export type ReleaseConfiguration = { services: AppServices } | { invalidVariableNames: string[] };
+type ReleaseConfiguration = { services: AppServices } | { invalidVariableNames: string[] };
 
 /** Converts the build's environment variables, which `app.config.ts` copies into `extra`, to services. */
 export function parseReleaseConfiguration(variables: object): ReleaseConfiguration {

@@ -13,7 +13,7 @@ function getPurchases(userId: string): Collection<z.infer<typeof purchaseSchema>
   return defineCollection(`accounts/${userId}/devPurchases`, purchaseSchema);
 }
 
-export type StoreState = { planTier: PlanTier; isRestorable: boolean };
+type StoreState = { planTier: PlanTier; isRestorable: boolean };
 
 export async function setStoreState(userId: string, { planTier, isRestorable }: StoreState): Promise<void> {
   await setPlanTier(userId, planTier);

@@ -16,7 +16,6 @@ const accountDeletionSchema = z.object({
   isAccessRevoked: z.boolean(),
   requestedAt: epochMsSchema,
 });
-export type AccountDeletion = WithId<z.infer<typeof accountDeletionSchema>>;
 
 /** Server-only. A document has the user's id and exists until the last of their data is gone. */
 export const accountDeletions = defineCollection("accountDeletions", accountDeletionSchema);

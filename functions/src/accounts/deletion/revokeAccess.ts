@@ -1,5 +1,5 @@
-import pLimit from "p-limit";
 import { collections } from "@/domain/collections";
+import { queryOwnedHouseholds } from "@/domain/queries/accounts";
 import { queryClientHouseholds, queryMemberHouseholds } from "@/domain/queries/dogs";
 import { queryDogsLinkedToTrainer } from "@/domain/queries/households";
 import { accountDeletions } from "@/domain/records/accountRecords";
@@ -18,8 +18,6 @@ import { endTrainerLink, removeHouseholdMember } from "../../households/membersh
 import { eraseUserInvites } from "../../invites/eraseUserInvites";
 import { deleteAuthUser } from "../authUsers";
 
-const CONCURRENT_HOUSEHOLD_COUNT = 20;
-
 /** Archiving hides the dogs from everyone until the job erases them. */
 function deleteHouseholdIfOwned(householdId: string, userId: string): Promise<void> {
   return runTransaction(async (transaction) => {
@@ -32,28 +30,21 @@ function deleteHouseholdIfOwned(householdId: string, userId: string): Promise<vo
 }
 
 /** An archived dog can still name a trainer whom its household no longer lists. */
-async function listHouseholdIds(userId: string): Promise<string[]> {
-  const [memberHouseholds, clientHouseholds, clientDogs] = await Promise.all([
-    listRecords(queryMemberHouseholds(userId)),
-    listRecords(queryClientHouseholds(userId)),
-    listRecords(queryDogsLinkedToTrainer(userId)),
+async function listClientHouseholdIds(trainerId: string): Promise<Set<string>> {
+  const [households, dogs] = await Promise.all([
+    listRecords(queryClientHouseholds(trainerId)),
+    listRecords(queryDogsLinkedToTrainer(trainerId)),
   ]);
-  const listedIds = [...memberHouseholds, ...clientHouseholds].map(({ id }) => id);
-  return [...new Set([...listedIds, ...clientDogs.map((dog) => dog.householdId)])];
+  return new Set([...households.map(({ id }) => id), ...dogs.map((dog) => dog.householdId)]);
 }
 
+/** Sequential, because each transaction queries the dogs collection and concurrent ones can time out on its locks. */
 async function leaveAllHouseholds(userId: string): Promise<void> {
-  const householdIds = await listHouseholdIds(userId);
-  const limitConcurrency = pLimit(CONCURRENT_HOUSEHOLD_COUNT);
-  await Promise.all(
-    householdIds.map((householdId) =>
-      limitConcurrency(async () => {
-        await deleteHouseholdIfOwned(householdId, userId);
-        await removeHouseholdMember(householdId, userId);
-        await endTrainerLink(householdId, userId);
-      }),
-    ),
-  );
+  for (const { id } of await listRecords(queryOwnedHouseholds(userId)))
+    await deleteHouseholdIfOwned(id, userId);
+  for (const { id } of await listRecords(queryMemberHouseholds(userId)))
+    await removeHouseholdMember(id, userId);
+  for (const id of await listClientHouseholdIds(userId)) await endTrainerLink(id, userId);
 }
 
 /** Removes everything that grants the user access, since their ID token stays valid for up to an hour. */

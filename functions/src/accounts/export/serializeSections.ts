@@ -3,7 +3,7 @@ import type { ExportSection } from "./exportSections";
 
 export type PageLimits = { maxTextLength: number; maxSectionCount: number };
 
-export type SerializedPage = { text: string; nextCursor: ExportCursor | null };
+type SerializedPage = { text: string; nextCursor: ExportCursor | null };
 
 /** Serializes `sections` from `cursor` onward as `,"key": [records]` members, until a limit is reached. */
 export async function serializeSections(
