@@ -25,9 +25,9 @@ export const PLAN_STYLES = `
   .pair { display: flex; justify-content: space-between; margin-bottom: 8pt; break-inside: avoid; }
   .card { width: calc(50% - 4pt); padding: 7pt 10pt; border: 0.75pt solid ${colors["hero-track"]}; border-radius: 10pt; }
   .card h3 { font-size: 11pt; margin-bottom: 3pt; }
-  .task { display: flex; align-items: flex-start; padding: 1pt 0; font-size: 10pt; line-height: 13pt; }
+  .task { display: flex; align-items: flex-start; padding: 1pt 0; font-size: 10pt; line-height: 12pt; }
   .box {
-    flex: none; width: 10pt; height: 10pt; margin: 1.5pt 6pt 0 0;
+    flex: none; width: 10pt; height: 10pt; margin: 1pt 6pt 0 0;
     border: 1pt solid ${colors.action}; border-radius: 2.5pt;
     font-size: 8pt; line-height: 8pt; text-align: center;
   }

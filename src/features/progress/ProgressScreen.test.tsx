@@ -1,7 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { collections } from "@/domain/collections";
-import { getLocalDate } from "@/domain/dates";
-import { summarizeHistory } from "@/domain/progress/streak";
 import type { Dog } from "@/domain/records/dog";
 import type { BadgeCode } from "@/domain/records/progress";
 import { routes } from "@/domain/routes";
@@ -9,19 +7,13 @@ import { fakeBackend } from "../../../test/unit/fakeBackend";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 
 function storeBadgeCodes(dog: Dog, badgeCodes: BadgeCode[]) {
-  const today = getLocalDate(Date.now(), dog.timezone);
-  fakeBackend.addRecord(collections.summaries, {
-    ...dog,
-    ...summarizeHistory({}, today, today),
-    dogName: dog.name,
-    badgeCodes,
-    nextMilestoneTitle: null,
-    flags: [],
-    unansweredThreadIds: [],
-    lastMessageAtByThreadId: {},
-    upcomingSessions: [],
-    generatedThrough: today,
-    nextSweepAt: null,
+  return fakeBackend.sendWrite({
+    id: "badges",
+    operation: "update",
+    path: collections.summaries.path,
+    documentId: dog.id,
+    fields: { badgeCodes },
+    description: "",
   });
 }
 
@@ -43,7 +35,7 @@ test("a skill opens its history", async () => {
 });
 
 test("a badge that the dog had before this device saw it is not celebrated", async () => {
-  storeBadgeCodes(signInWithDog().dog, ["firstLog"]);
+  await storeBadgeCodes(signInWithDog().dog, ["firstLog"]);
   await renderApp(routes.progress);
 
   expect(await screen.findByRole("button", { name: "First log badge, earned" })).toBeOnTheScreen();
@@ -55,7 +47,7 @@ test("a new badge is celebrated once, for a few seconds", async () => {
   await renderApp(routes.progress);
   await screen.findByRole("button", { name: "First log badge, still to come" });
 
-  act(() => storeBadgeCodes(dog, ["firstLog"]));
+  await act(() => storeBadgeCodes(dog, ["firstLog"]));
   expect(await screen.findByText("New badge")).toBeOnTheScreen();
 
   await act(() => jest.advanceTimersByTimeAsync(5_000));

@@ -5,8 +5,10 @@ import { routes } from "@/domain/routes";
 import { buildAssignment, buildElement } from "../../../dev/seed/records";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
+import { trainingRoutes } from "./trainingRoutes";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("react-native-sortables", () => jest.requireActual("../../../test/unit/sortablesMock"));
 
 async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole("button", { name }));
@@ -44,6 +46,16 @@ test("a search finds an element beyond the first page", async () => {
   fireEvent.changeText(await screen.findByLabelText("Search your methodology"), "game 49");
 
   expect(await screen.findByRole("checkbox", { name: /Game 49/ })).toBeOnTheScreen();
+});
+
+test("removing an earlier step keeps the dog on its current step", async () => {
+  const { dog } = signInWithDog("trainer");
+  fakeBackend.addRecord(collections.assignments(dog.id), buildAssignment({ currentStepIndex: 1 }));
+  await renderApp(trainingRoutes.assignment(dog.id, "settle"));
+
+  await pressButton("Remove step 1");
+
+  expect(await screen.findByText("Step 1 of 2")).toBeOnTheScreen();
 });
 
 test("printing hands the plan to the system's print dialog", async () => {
