@@ -6,7 +6,6 @@ import { createCallableFunctions } from "./core/callableFunctions";
 import type { Handler } from "./core/handler";
 import { daysArea } from "./days/area";
 import { dogsArea } from "./dogs/area";
-import { dosesArea } from "./doses/area";
 import { draftsArea } from "./drafts/area";
 import { googleCalendarArea } from "./googleCalendar/area";
 import { householdsArea } from "./households/area";
@@ -24,7 +23,6 @@ const areas: Area[] = [
   clientsArea,
   daysArea,
   dogsArea,
-  dosesArea,
   draftsArea,
   googleCalendarArea,
   householdsArea,

@@ -4,8 +4,8 @@ import { collections } from "@/domain/collections";
 import type { Area } from "../core/area";
 import { findRecord, runTransaction, updateRecord } from "../core/database";
 import { onDogRecordCreated } from "../core/triggers";
-import { foldStoredTask } from "./foldStoredTask";
 import { generateDogTasks } from "./generateDogTasks";
+import { handleNewLog } from "./handleNewLog";
 import { sweepDogs } from "./sweepDogs";
 
 function createPlanTrigger(collectionId: "routineItems" | "assignments" | "schedules"): unknown {
@@ -35,9 +35,7 @@ export const daysArea: Area = {
     onRoutineItemWritten: createPlanTrigger("routineItems"),
     onAssignmentWritten: createPlanTrigger("assignments"),
     onScheduleWritten: createPlanTrigger("schedules"),
-    onLogCreated: onDogRecordCreated(collections.logs, (dogId, log) =>
-      foldStoredTask(dogId, log, Date.now()),
-    ),
+    onLogCreated: onDogRecordCreated(collections.logs, (dogId, log) => handleNewLog(dogId, log, Date.now())),
     onDogUpdated: onDocumentUpdated({ document: "dogs/{dogId}", retry: true }, async ({ data, params }) => {
       const hasChanged = (field: string): boolean => data?.before.get(field) !== data?.after.get(field);
       if (hasChanged("name")) await copyDogNameToSummary(params.dogId);

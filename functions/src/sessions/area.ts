@@ -5,14 +5,11 @@ import { onDogRecordCreated } from "../core/triggers";
 import { bookSession, cancelSession, moveSession, recordUnbookedSession } from "./bookingHandlers";
 import { closeClientWork } from "./closeClientWork";
 import { markFlagsSeen } from "./markFlagsSeen";
-import { updateLogFlag, updateQuickEntryFlag } from "./updateFlags";
+import { updateQuickEntryFlag } from "./updateFlags";
 
 export const sessionsArea: Area = {
   handlers: [bookSession, recordUnbookedSession, moveSession, cancelSession, markFlagsSeen],
   createFunctions: () => ({
-    updateLogFlag: onDogRecordCreated(collections.logs, (dogId, log) =>
-      updateLogFlag(dogId, log, Date.now()),
-    ),
     updateQuickEntryFlag: onDogRecordCreated(collections.quickEntries, (dogId, entry) =>
       updateQuickEntryFlag(dogId, entry, Date.now()),
     ),
