@@ -1,10 +1,9 @@
 import { addDays, getLocalDate, type LocalDate } from "../dates";
 import type { DogAccess } from "../records/dog";
 import type { RoutineItem } from "../records/plan";
-import type { Log } from "../records/task";
+import type { Log, Task } from "../records/task";
 import { isCompleted, listActiveLogs, type FoldedTask } from "./foldLogs";
-import { getTaskId } from "./planTasks";
-import { isDueOn } from "./recurrence";
+import { isDueOn, type RecurringItem } from "./recurrence";
 
 /** `isCarriedOver` marks an earlier date's dose that is shown on Today. */
 export type DayTask = FoldedTask & { isCarriedOver?: boolean };
@@ -42,23 +41,39 @@ export function isInfrequentMedication({ kind, recurrence }: RoutineItem): boole
   }
 }
 
-/** After a course has ended, its last dose stays current only until the next one would have been due. */
-export function findCurrentDoseDate(medication: RoutineItem, today: LocalDate): LocalDate | null {
-  const openEndedMedication = { ...medication, endDate: null };
-  for (let date = today; date >= medication.startDate; date = addDays(date, -1)) {
-    if (isDueOn(openEndedMedication, date)) return isDueOn(medication, date) ? date : null;
+function findLatestDueDate(item: RecurringItem, today: LocalDate): LocalDate | null {
+  for (let date = today; date >= item.startDate; date = addDays(date, -1)) {
+    if (isDueOn(item, date)) return date;
   }
   return null;
 }
 
-/** The task ids of each infrequent medication's latest doses that were due on or before `today`. */
-export function listLatestDoseTaskIds(routineItems: RoutineItem[], today: LocalDate): string[] {
-  const taskIds = routineItems.filter(isInfrequentMedication).flatMap((medication) => {
-    const date = findCurrentDoseDate(medication, today);
-    if (date === null) return [];
-    return medication.slots.map((slot) => getTaskId(date, { sourceId: medication.id, slotId: slot.id }));
-  });
-  return [...new Set(taskIds)];
+/** After a course has ended, its last dose stays current only until the next one would have been due. */
+export function findCurrentDoseDate(medication: RoutineItem, today: LocalDate): LocalDate | null {
+  const date = findLatestDueDate({ ...medication, endDate: null }, today);
+  return date !== null && isDueOn(medication, date) ? date : null;
+}
+
+/**
+ * Selects the doses of the latest date in `storedDoses`, unless a later dose has come due. Stored tasks decide
+ * up to `storedThrough`, so that editing the recurrence never hides a dose that was missed before the edit.
+ */
+export function selectLatestDoses(
+  medication: RoutineItem,
+  storedDoses: Task[],
+  { today, storedThrough }: { today: LocalDate; storedThrough: LocalDate },
+): Task[] {
+  const latestDate = storedDoses
+    .map(({ date }) => date)
+    .sort()
+    .at(-1);
+  const dueDate = findLatestDueDate({ ...medication, endDate: null }, today);
+  if (latestDate === undefined) return [];
+  if (dueDate !== null && dueDate > latestDate) {
+    const isAfterCourse = medication.endDate !== null && dueDate > medication.endDate;
+    if (dueDate === today || dueDate > storedThrough || isAfterCourse) return [];
+  }
+  return storedDoses.filter(({ date }) => date === latestDate);
 }
 
 /**

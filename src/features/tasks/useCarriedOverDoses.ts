@@ -1,12 +1,16 @@
-import { useMemo } from "react";
-import { useDocuments, useQueries, useQuery } from "@/data/useQuery";
+import { useDocument, useQueries, useQuery } from "@/data/useQuery";
 import { useToday } from "@/device/clock";
 import { collections } from "@/domain/collections";
 import { addDays } from "@/domain/dates";
-import { listLatestDoseTaskIds, selectCarriedOverDoses, type DayTask } from "@/domain/day/doses";
+import {
+  isInfrequentMedication,
+  selectCarriedOverDoses,
+  selectLatestDoses,
+  type DayTask,
+} from "@/domain/day/doses";
 import { foldTask } from "@/domain/day/foldLogs";
 import { queryTaskLogs } from "@/domain/queries/day";
-import { queryEndedMedications } from "@/domain/queries/today";
+import { queryEndedMedications, queryLatestTasks } from "@/domain/queries/today";
 import type { Dog } from "@/domain/records/dog";
 import { usePlan } from "../dogs/usePlan";
 
@@ -23,22 +27,31 @@ export function useCarriedOverDoses(dog: Dog): DayTask[] {
     queryEndedMedications(dog.id, addDays(today, -ENDED_COURSE_LOOKBACK_DAYS), addDays(today, -1)),
     { ...OFFLINE, cacheName: "endedMedications" },
   );
-  const taskIds = useMemo(
-    () => listLatestDoseTaskIds([...routineItems, ...endedMedications], today),
-    [routineItems, endedMedications, today],
-  );
-  const taskResults = useDocuments(
-    taskIds.map((id) => ({ collection: collections.tasks(dog.id), id })),
+  const { data: summary } = useDocument(collections.summaries, dog.id, OFFLINE);
+  // A course that has only just ended is in both lists.
+  const medications = [
+    ...new Map([...routineItems, ...endedMedications].map((item) => [item.id, item])).values(),
+  ].filter(isInfrequentMedication);
+  const taskResults = useQueries(
+    medications.map(({ id, slots }) => queryLatestTasks(dog.id, id, slots.length)),
     OFFLINE,
+  );
+  const tasks = medications.flatMap((medication, index) =>
+    summary
+      ? selectLatestDoses(medication, taskResults[index]?.data ?? [], {
+          today,
+          storedThrough: summary.generatedThrough,
+        })
+      : [],
   );
   const logResults = useQueries(
-    taskIds.map((taskId) => queryTaskLogs(dog.id, taskId)),
+    tasks.map((task) => queryTaskLogs(dog.id, task.id)),
     OFFLINE,
   );
-  const latestDoses = taskResults.flatMap(({ data: task }, index) => {
+  const latestDoses = tasks.flatMap((task, index) => {
     const logs = logResults[index];
     // A dose whose logs are unknown may have been given, so it is not called overdue.
-    return task && logs?.status === "ready" ? [foldTask(task, logs.data)] : [];
+    return logs?.status === "ready" ? [foldTask(task, logs.data)] : [];
   });
   return selectCarriedOverDoses(latestDoses, dog, today);
 }
