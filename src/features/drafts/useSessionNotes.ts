@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from "react";
+import { useLocalValue } from "@/data/useLocalValue";
 import { useDocument } from "@/data/useQuery";
 import { saveRecord } from "@/data/writes";
 import { collections } from "@/domain/collections";
@@ -8,17 +10,31 @@ import { useAutosave, type Autosave } from "./useAutosave";
 
 export type SessionNotes = Autosave<string> & { error: string | undefined };
 
+/**
+ * Text that is typed before the stored notes have loaded is held on the device and appended once they have,
+ * so that it cannot replace notes from another device.
+ */
 export function useSessionNotes(sessionId: string): SessionNotes {
   const collection = collections.sessionNotes(useCurrentUser().userId);
-  const { data: storedNotes } = useDocument(collection, sessionId, { keepOffline: true });
-  const notes = useAutosave(storedNotes?.text ?? "", (text) =>
+  const { data: storedNotes, status } = useDocument(collection, sessionId, { keepOffline: true });
+  const [heldText = "", setHeldText] = useLocalValue<string>(`heldSessionNotes:${sessionId}`);
+
+  const autosave = useAutosave([storedNotes?.text, heldText].filter(Boolean).join("\n\n"), async (text) => {
     // While the field reports that the text is too long, the part that fits is still saved.
-    saveRecord(
-      collection,
-      { id: sessionId, text: text.slice(0, LIMITS.bodyLength), updatedAt: Date.now() },
-      "Your session notes",
-    ),
-  );
-  const error = bodySchema.safeParse(notes.value).error?.issues[0]?.message;
-  return { ...notes, error };
+    const record = { id: sessionId, text: text.slice(0, LIMITS.bodyLength), updatedAt: Date.now() };
+    await saveRecord(collection, record, "Your session notes");
+    setHeldText(undefined);
+  });
+
+  const canAppendHeldText = status === "ready" && heldText !== "";
+  const saveMergedText = useEffectEvent(() => {
+    autosave.setValue(autosave.value);
+    autosave.flush();
+  });
+  useEffect(() => {
+    if (canAppendHeldText) saveMergedText();
+  }, [canAppendHeldText]);
+
+  const notes = status === "ready" ? autosave : { ...autosave, value: heldText, setValue: setHeldText };
+  return { ...notes, error: bodySchema.safeParse(notes.value).error?.issues[0]?.message };
 }
