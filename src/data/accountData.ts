@@ -57,7 +57,6 @@ export async function openAccountData(userId: string): Promise<void> {
   void applyConnectivity();
 }
 
-/** Keeps the saved cache and outbox, which open again when the same user signs in. */
 export function closeAccountData(): void {
   activeData?.close();
   activeData = null;

@@ -18,8 +18,8 @@ export type PersistedStore = {
   store: AccountStore;
   persistor: Persistor;
   isWriteSaved: (writeId: string) => boolean;
-  /** Stops saving and removes everything that the store has saved. */
-  erase: () => Promise<void>;
+  /** Stops saving and removes what the store has saved: one slice or, by default, all of them. */
+  erase: (sliceName?: keyof AccountState) => Promise<void>;
 };
 
 /** Opens one account's store and resolves once its saved state is loaded. */
@@ -57,10 +57,10 @@ export async function openPersistedStore(userId: string, storage: KeyValueStorag
     const loadingPersistor = persistStore(store, null, () => resolve(loadingPersistor));
   });
 
-  async function erase(): Promise<void> {
+  async function erase(sliceName = ""): Promise<void> {
     persistor.pause();
     await persistor.flush();
-    const keys = await listKeysWithPrefix(storage, keyPrefix);
+    const keys = await listKeysWithPrefix(storage, keyPrefix + sliceName);
     await Promise.all(keys.map((key) => storage.removeItem(key)));
   }
 

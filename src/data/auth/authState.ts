@@ -2,7 +2,7 @@ import { onAuthStateChanged, signOut } from "firebase/auth";
 import { useSyncExternalStore } from "react";
 import { z } from "zod";
 import { createObservable } from "@/domain/observable";
-import { closeAccountData, eraseAccountData, openAccountData } from "../accountData";
+import { closeAccountData, eraseAccountData, findAccountData, openAccountData } from "../accountData";
 import { defineDeviceValue } from "../deviceValue";
 import { getFirebase } from "../firebase";
 
@@ -16,6 +16,8 @@ let latestTransition: Promise<void> = Promise.resolve();
 async function applyUser(userId: string | null): Promise<void> {
   const current = authState.getValue();
   if (current.status === "signedIn" && current.userId === userId) return;
+  // A session can end without a sign-out. Its cache goes; its unsent writes wait for the user's return.
+  await findAccountData()?.erase("cache");
   closeAccountData();
   if (userId !== null) await openAccountData(userId);
   authState.setValue(userId === null ? { status: "signedOut" } : { status: "signedIn", userId });

@@ -110,3 +110,9 @@ test("erasing leaves nothing of the account in storage", async () => {
   await vi.advanceTimersByTimeAsync(10_000);
   expect([...values.keys()]).toEqual([]);
 });
+
+test("erasing the cache keeps the unsent writes", async () => {
+  const { values, erase } = await saveOfflineWrites("first");
+  await erase("cache");
+  expect([...values.keys()].sort()).toEqual(["treatpouch:v1:sam:local", "treatpouch:v1:sam:outbox:first"]);
+});

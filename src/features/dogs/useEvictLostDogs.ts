@@ -1,17 +1,15 @@
 import { useEffect, useRef } from "react";
 import { findAccountData } from "@/data/accountData";
 import { collections } from "@/domain/collections";
-import { useMemberDogs } from "./useMemberDogs";
+import type { Dog } from "@/domain/records/dog";
 
-/** Removes the cached copy of a dog, and of its household, as soon as the user loses access to it. */
-export function useEvictLostDogs(): void {
-  const { data: dogs } = useMemberDogs();
+/** Removes the cached copy of a dog, and of its household, as soon as it leaves `dogs`. */
+export function useEvictLostDogs(dogs: Pick<Dog, "id" | "householdId">[]): void {
   const previousDogsRef = useRef(dogs);
 
   useEffect(() => {
-    const lostDogs = previousDogsRef.current.filter(
-      (previous) => !dogs.some((dog) => dog.id === previous.id),
-    );
+    const dogIds = new Set(dogs.map((dog) => dog.id));
+    const lostDogs = previousDogsRef.current.filter((previous) => !dogIds.has(previous.id));
     previousDogsRef.current = dogs;
     for (const { id, householdId } of lostDogs) {
       const paths = [`${collections.dogs.path}/${id}`, `${collections.summaries.path}/${id}`];

@@ -9,6 +9,7 @@ import { useToday } from "@/device/clock";
 import { routes } from "@/domain/routes";
 import { getFirstName } from "@/domain/text";
 import { useCurrentUser } from "../account/CurrentUserContext";
+import { useEvictLostDogs } from "../dogs/useEvictLostDogs";
 import { useMemberDogs } from "../dogs/useMemberDogs";
 import { MethodologySection } from "../methodology/MethodologySection";
 import { SessionRow } from "../sessions/SessionRow";
@@ -39,6 +40,7 @@ function TrainerHome(): ReactElement {
   const today = useToday(profile.timezone);
   const { data: summaries } = useClientSummaries();
   const sessions = useTodaysSessions();
+  useEvictLostDogs(summaries);
   return (
     <MainScreen overline={formatDate(today, "full")} title={`Hello, ${getFirstName(profile.displayName)}`}>
       {summaries.length > 0 && (
