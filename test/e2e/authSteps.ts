@@ -1,5 +1,14 @@
 import type { Page } from "@playwright/test";
+import { createTestEmail, TEST_PASSWORD } from "../../dev/seed/users";
 import { expect, getButton, getField, getVisibleText } from "./fixtures";
+
+/** Fills in and submits the sign-up form with a new address. */
+export async function signUpAs(page: Page, displayName: string) {
+  await getField(page, "Your name").fill(displayName);
+  await getField(page, "Email").fill(createTestEmail());
+  await getField(page, "Password").fill(TEST_PASSWORD);
+  await getButton(page, "Create account").click();
+}
 
 export async function submitSignIn(page: Page, { email, password }: { email: string; password: string }) {
   await getField(page, "Email").fill(email);

@@ -3,18 +3,16 @@ import { getDogDate, seedClientFamily, seedDog, seedFamily, seedHousehold } from
 import { seedHistory } from "../../dev/seed/history";
 import { seedAssignment, seedElement } from "../../dev/seed/plans";
 import { seedQuickEntry, seedSession, seedVisit } from "../../dev/seed/sessions";
-import { createTestEmail, TEST_PASSWORD } from "../../dev/seed/users";
+import {} from "../../dev/seed/users";
 import { setPlanTier } from "../../functions/src/accounts/setPlanTier";
+import { signUpAs } from "./authSteps";
 import { expect, getButton, getField, getVisibleText, REFUSED_REQUEST_ERROR, test } from "./fixtures";
 
 test("check 1: a new trainer's Home shows empty clients and an empty methodology", async ({ openApp }) => {
   const page = await openApp(null);
 
   await getButton(page, "I'm a dog trainer").click();
-  await getField(page, "Your name").fill("Dana Whitfield");
-  await getField(page, "Email").fill(createTestEmail());
-  await getField(page, "Password").fill(TEST_PASSWORD);
-  await getButton(page, "Create account").click();
+  await signUpAs(page, "Dana Whitfield");
 
   await expect(page.getByRole("heading", { name: "Hello, Dana" })).toBeVisible();
   await expect(getVisibleText(page, "No clients yet.")).toBeVisible();

@@ -4,13 +4,8 @@ import { seedClientFamily, seedFamily, seedHousehold } from "../../dev/seed/dogs
 import { seedInvite } from "../../dev/seed/invites";
 import { seedRoutineItem } from "../../dev/seed/plans";
 import { seedUser } from "../../dev/seed/users";
+import { copyLink } from "./copyLink";
 import { expect, getButton, getField, getVisibleText, setOnline, test } from "./fixtures";
-
-async function copyLink(page: Page) {
-  await getButton(page, "Copy link").click();
-  await expect(getVisibleText(page, "Link copied")).toBeVisible();
-  return page.evaluate(() => navigator.clipboard.readText());
-}
 
 function readDeviceStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));

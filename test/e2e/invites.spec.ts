@@ -3,7 +3,8 @@ import { seedFamily } from "../../dev/seed/dogs";
 import { seedInvite, seedInvitedClient } from "../../dev/seed/invites";
 import { seedAssignment, seedRoutineItem } from "../../dev/seed/plans";
 import { buildElement } from "../../dev/seed/records";
-import { createTestEmail, seedUser, TEST_PASSWORD } from "../../dev/seed/users";
+import { seedUser } from "../../dev/seed/users";
+import { signUpAs } from "./authSteps";
 import { expect, getButton, getField, getVisibleText, setOnline, test } from "./fixtures";
 
 async function seedInviteWithPlan() {
@@ -23,10 +24,7 @@ test("check 8: a family that signs up from a trainer's invite lands on Today wit
   await expect(getVisibleText(page, "What Dana will see")).toBeVisible();
 
   await getButton(page, "Create account").click();
-  await getField(page, "Your name").fill("Sam Rivera");
-  await getField(page, "Email").fill(createTestEmail());
-  await getField(page, "Password").fill(TEST_PASSWORD);
-  await getButton(page, "Create account").click();
+  await signUpAs(page, "Sam Rivera");
 
   await expect(getButton(page, "Log Settle on mat")).toBeVisible();
   await expect(page).toHaveURL(routes.today);

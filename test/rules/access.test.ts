@@ -1,6 +1,16 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from "firebase/firestore";
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from "firebase/firestore";
 import { afterAll, describe, expect, test } from "vitest";
 import { ACCESS_TABLE, OPERATIONS, type AccessRow, type Operation } from "./accessTable";
 import { ACTORS, catchPermissionDenied, createRulesEnvironment, isAllowed, type Actor } from "./environment";
@@ -12,9 +22,13 @@ afterAll(cleanUp);
 async function canList(actor: Actor, { documentPath, listFilters = [] }: AccessRow) {
   const source = collection(clients[actor], path.posix.dirname(documentPath));
   const outcomes = await Promise.all(
-    [[], ...listFilters].map((filters) => catchPermissionDenied(getDocs(query(source, ...filters.map((filter) => where(...filter)))))),
+    [[], ...listFilters].map((filters) =>
+      catchPermissionDenied(getDocs(query(source, ...filters.map((filter) => where(...filter))))),
+    ),
   );
-  return outcomes.some((outcome) => outcome?.result.docs.some((document) => document.ref.path === documentPath));
+  return outcomes.some((outcome) =>
+    outcome?.result.docs.some((document) => document.ref.path === documentPath),
+  );
 }
 
 async function canPerform(actor: Actor, operation: Operation, row: AccessRow) {
@@ -49,7 +63,9 @@ test("the table has a row for every collection that the source defines", () => {
       .filter((file) => file.endsWith(".ts"))
       .map((file) => readFileSync(path.join(directory, file), "utf8")),
   );
-  const definedIds = [...sources.join("").matchAll(/defineCollection\(\s*["`]([^"`]+)/g)].map((match) => path.posix.basename(match[1]));
+  const definedIds = [...sources.join("").matchAll(/defineCollection\(\s*["`]([^"`]+)/g)].map((match) =>
+    path.posix.basename(match[1]),
+  );
   const testedIds = ACCESS_TABLE.map((row) => row.documentPath.split("/").at(-2));
   expect(testedIds.sort()).toEqual([...new Set(definedIds)].sort());
 });

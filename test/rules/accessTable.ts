@@ -36,14 +36,27 @@ function describeServerRecord(collectionPath: string, readers: Actor[]): AccessR
 
 /** The document is named after and refers to the trainer, who still gets no access. */
 function describeSecretRecord(collectionId: string): AccessRow {
-  return { documentPath: `${collectionId}/trainer`, fields: { userId: "trainer" }, change: { value: 2 }, listFilters: [[["userId", "==", "trainer"]]], allowed: {} };
+  return {
+    documentPath: `${collectionId}/trainer`,
+    fields: { userId: "trainer" },
+    change: { value: 2 },
+    listFilters: [[["userId", "==", "trainer"]]],
+    allowed: {},
+  };
 }
 
 const MEMBER_FILTERS = MEMBERS.map((member): Filter[] => [["memberIds", "array-contains", member]]);
-const DOG_FILTERS = [...MEMBER_FILTERS, [["trainerId", "==", "trainer"]] as Filter[]].map((filters): Filter[] => [...filters, ["archived", "==", false]]);
+const DOG_FILTERS = [...MEMBER_FILTERS, [["trainerId", "==", "trainer"]] as Filter[]].map(
+  (filters): Filter[] => [...filters, ["archived", "==", false]],
+);
 
 export const ACCESS_TABLE: AccessRow[] = [
-  { documentPath: "users/owner", fields: documents.PROFILE, change: { displayName: "Samuel" }, allowed: { get: ["owner"], update: ["owner"] } },
+  {
+    documentPath: "users/owner",
+    fields: documents.PROFILE,
+    change: { displayName: "Samuel" },
+    allowed: { get: ["owner"], update: ["owner"] },
+  },
   describeTrainerRecord("readMarks", { readAt: 1 }, { readAt: 2 }),
   describeTrainerRecord("elements", documents.ELEMENT, { title: "Down" }),
   describeTrainerRecord("programs", documents.PROGRAM, { title: "Teen basics" }),
@@ -51,9 +64,16 @@ export const ACCESS_TABLE: AccessRow[] = [
   describeTrainerRecord("sessionNotes", documents.SESSION_NOTES, { text: "Barked once." }),
   describeTrainerRecord("draftEdits", documents.DRAFT_EDIT, { recap: "Great work." }),
 
-  { documentPath: "accounts/owner", fields: documents.BASE_DOCUMENTS["accounts/owner"], change: { planTier: "pro", role: "trainer" }, allowed: { get: ["owner"] } },
+  {
+    documentPath: "accounts/owner",
+    fields: documents.BASE_DOCUMENTS["accounts/owner"],
+    change: { planTier: "pro", role: "trainer" },
+    allowed: { get: ["owner"] },
+  },
   describeServerRecord("accounts/owner/notices", ["owner"]),
-  ...["imports", "imports/import1/proposals", "sessions", "drafts"].map((path) => describeServerRecord(`accounts/trainer/${path}`, ["trainer"])),
+  ...["imports", "imports/import1/proposals", "sessions", "drafts"].map((path) =>
+    describeServerRecord(`accounts/trainer/${path}`, ["trainer"]),
+  ),
 
   {
     documentPath: "households/home",
@@ -62,9 +82,26 @@ export const ACCESS_TABLE: AccessRow[] = [
     listFilters: [...MEMBER_FILTERS, [["trainerIds", "array-contains", "trainer"]]],
     allowed: allowReads(DOG_READERS),
   },
-  { documentPath: "availability/home", fields: documents.AVAILABILITY, change: { isManual: true }, allowed: { get: MEMBERS, create: ["owner"], update: ["owner"] } },
-  { documentPath: "dogs/biscuit", fields: documents.DOG, change: { name: "Waffle" }, listFilters: DOG_FILTERS, allowed: { ...allowReads(DOG_READERS), update: ["owner"] } },
-  { documentPath: "summaries/biscuit", fields: documents.DOG_ACCESS, change: { bestStreak: 30 }, listFilters: DOG_FILTERS, allowed: allowReads(DOG_READERS) },
+  {
+    documentPath: "availability/home",
+    fields: documents.AVAILABILITY,
+    change: { isManual: true },
+    allowed: { get: MEMBERS, create: ["owner"], update: ["owner"] },
+  },
+  {
+    documentPath: "dogs/biscuit",
+    fields: documents.DOG,
+    change: { name: "Waffle" },
+    listFilters: DOG_FILTERS,
+    allowed: { ...allowReads(DOG_READERS), update: ["owner"] },
+  },
+  {
+    documentPath: "summaries/biscuit",
+    fields: documents.DOG_ACCESS,
+    change: { bestStreak: 30 },
+    listFilters: DOG_FILTERS,
+    allowed: allowReads(DOG_READERS),
+  },
   {
     documentPath: "dogs/biscuit/routineItems/id1",
     fields: documents.ROUTINE_ITEM,
@@ -77,14 +114,50 @@ export const ACCESS_TABLE: AccessRow[] = [
     change: { restDates: ["2027-03-10"] },
     allowed: { ...allowReads(DOG_READERS), create: ["owner"], update: ["owner"] },
   },
-  { documentPath: "dogs/biscuit/logs/id1", fields: documents.buildLogFields, change: { status: "skipped" }, allowed: { ...allowReads(DOG_READERS), create: MEMBERS } },
-  { documentPath: "dogs/biscuit/quickEntries/id1", fields: documents.buildQuickEntryFields, change: { note: "Busy day." }, allowed: { ...allowReads(DOG_READERS), create: MEMBERS } },
-  { documentPath: "dogs/biscuit/messages/id1", fields: documents.buildMessageFields, change: { text: "Never mind." }, allowed: { ...allowReads(DOG_READERS), create: DOG_READERS } },
-  ...["assignments", "tasks", "threads", "skillLevels", "milestones", "badges"].map((collectionId) => describeServerRecord(`dogs/biscuit/${collectionId}`, DOG_READERS)),
-  { documentPath: "dogs/biscuit/recaps/id1", fields: { trainerId: "trainer" }, change: { text: "Edited." }, listFilters: [[["trainerId", "==", "trainer"]]], allowed: allowReads(["owner", "trainer"]) },
+  {
+    documentPath: "dogs/biscuit/logs/id1",
+    fields: documents.buildLogFields,
+    change: { status: "skipped" },
+    allowed: { ...allowReads(DOG_READERS), create: MEMBERS },
+  },
+  {
+    documentPath: "dogs/biscuit/quickEntries/id1",
+    fields: documents.buildQuickEntryFields,
+    change: { note: "Busy day." },
+    allowed: { ...allowReads(DOG_READERS), create: MEMBERS },
+  },
+  {
+    documentPath: "dogs/biscuit/messages/id1",
+    fields: documents.buildMessageFields,
+    change: { text: "Never mind." },
+    allowed: { ...allowReads(DOG_READERS), create: DOG_READERS },
+  },
+  ...["assignments", "tasks", "threads", "skillLevels", "milestones", "badges"].map((collectionId) =>
+    describeServerRecord(`dogs/biscuit/${collectionId}`, DOG_READERS),
+  ),
+  {
+    documentPath: "dogs/biscuit/recaps/id1",
+    fields: { trainerId: "trainer" },
+    change: { text: "Edited." },
+    listFilters: [[["trainerId", "==", "trainer"]]],
+    allowed: allowReads(["owner", "trainer"]),
+  },
   describeServerRecord("dogs/biscuit/yearHistories", []),
 
-  ...["feedStates", "seenFlags"].map((collectionId) => describeServerRecord(`dogs/biscuit/${collectionId}`, [])),
-  ...["googleCalendars", "googleEventLinks"].map((collectionId) => describeServerRecord(`accounts/trainer/${collectionId}`, [])),
-  ...["invites", "feedTokens", "googleGrants", "googleAuthRequests", "draftJobs", "feedback", "accountDeletions", "rateLimits"].map(describeSecretRecord),
+  ...["feedStates", "seenFlags"].map((collectionId) =>
+    describeServerRecord(`dogs/biscuit/${collectionId}`, []),
+  ),
+  ...["googleCalendars", "googleEventLinks"].map((collectionId) =>
+    describeServerRecord(`accounts/trainer/${collectionId}`, []),
+  ),
+  ...[
+    "invites",
+    "feedTokens",
+    "googleGrants",
+    "googleAuthRequests",
+    "draftJobs",
+    "feedback",
+    "accountDeletions",
+    "rateLimits",
+  ].map(describeSecretRecord),
 ];

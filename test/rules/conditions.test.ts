@@ -154,7 +154,9 @@ describe("lost access", () => {
 
 test("an owner cannot change who has access to the dog", async () => {
   await seedDocuments();
-  expect(await isAllowed(updateDoc(doc(clients.owner, "dogs/biscuit"), { memberIds: ["owner", "stranger"] }))).toBe(false);
+  expect(
+    await isAllowed(updateDoc(doc(clients.owner, "dogs/biscuit"), { memberIds: ["owner", "stranger"] })),
+  ).toBe(false);
 });
 
 test("a dog's new trainer cannot read the previous trainer's recap", async () => {
@@ -162,12 +164,19 @@ test("a dog's new trainer cannot read the previous trainer's recap", async () =>
   expect(await canRead("trainer", "dogs/biscuit/recaps/id1")).toBe(false);
 });
 
-test.each(["ready", "confirmed"])("the owner cannot read a %s draft, its transcript or its notes", async (state) => {
-  const privateDocuments = {
-    "accounts/trainer/drafts/session1": { dogId: "biscuit", state, transcript: "Private." },
-    "users/trainer/sessionNotes/session1": documents.SESSION_NOTES,
-    "users/trainer/draftEdits/session1": documents.DRAFT_EDIT,
-  };
-  await seedDocuments(privateDocuments);
-  expect(await Promise.all(Object.keys(privateDocuments).map((path) => canRead("owner", path)))).toEqual([false, false, false]);
-});
+test.each(["ready", "confirmed"])(
+  "the owner cannot read a %s draft, its transcript or its notes",
+  async (state) => {
+    const privateDocuments = {
+      "accounts/trainer/drafts/session1": { dogId: "biscuit", state, transcript: "Private." },
+      "users/trainer/sessionNotes/session1": documents.SESSION_NOTES,
+      "users/trainer/draftEdits/session1": documents.DRAFT_EDIT,
+    };
+    await seedDocuments(privateDocuments);
+    expect(await Promise.all(Object.keys(privateDocuments).map((path) => canRead("owner", path)))).toEqual([
+      false,
+      false,
+      false,
+    ]);
+  },
+);

@@ -6,7 +6,13 @@ import { EMPTY_SCHEDULE, routineItemSchema } from "@/domain/records/plan";
 import { logSchema } from "@/domain/records/task";
 import { buildElement, buildPlan, buildRoutineItem } from "../../dev/seed/records";
 
-export const DOG_ACCESS = { householdId: "home", ownerId: "owner", memberIds: ["owner", "helper"], trainerId: "trainer", archived: false };
+export const DOG_ACCESS = {
+  householdId: "home",
+  ownerId: "owner",
+  memberIds: ["owner", "helper"],
+  trainerId: "trainer",
+  archived: false,
+};
 export const DOG = { ...createDogProfile("Biscuit"), ...DOG_ACCESS };
 export const HOUSEHOLD = { ownerId: "owner", memberIds: ["owner", "helper"], trainerIds: ["trainer"] };
 
@@ -33,20 +39,41 @@ export const PROFILE = {
 };
 export const ELEMENT = elementSchema.parse(buildElement());
 export const PROGRAM = { title: "Puppy basics", assignments: [], milestones: [], updatedAt: 1 };
-export const PROPOSAL_REVIEW = { importId: "import1", proposalId: "proposal1", decision: "accepted", editedContent: null };
+export const PROPOSAL_REVIEW = {
+  importId: "import1",
+  proposalId: "proposal1",
+  decision: "accepted",
+  editedContent: null,
+};
 export const SESSION_NOTES = { text: "Settled quickly.", updatedAt: 1 };
-export const DRAFT_EDIT = { assessments: [], assignmentChanges: [], recap: "Good work.", requestId: "request1", updatedAt: 1 };
+export const DRAFT_EDIT = {
+  assessments: [],
+  assignmentChanges: [],
+  recap: "Good work.",
+  requestId: "request1",
+  updatedAt: 1,
+};
 export const AVAILABILITY = { windows: [{ weekday: 1, start: "18:00", end: "19:00" }], isManual: false };
 export const ROUTINE_ITEM = routineItemSchema.parse(buildRoutineItem());
 export const SCHEDULE = EMPTY_SCHEDULE;
 
 export function buildLogFields(authorId: string) {
   const [task] = planTasks(buildPlan({ routineItems: [buildRoutineItem()] }), "2027-03-01");
-  return logSchema.parse(createLog(task, {}, { logId: "log1", author: { authorId, authorName: "Name" }, nowMs: 1, seenLogs: [] }));
+  return logSchema.parse(
+    createLog(task, {}, { logId: "log1", author: { authorId, authorName: "Name" }, nowMs: 1, seenLogs: [] }),
+  );
 }
 
 export function buildQuickEntryFields(authorId: string) {
-  return { authorId, authorName: "Name", kind: "note", date: "2027-03-01", note: "Calm day.", isFlagged: false, createdAt: 1 };
+  return {
+    authorId,
+    authorName: "Name",
+    kind: "note",
+    date: "2027-03-01",
+    note: "Calm day.",
+    isFlagged: false,
+    createdAt: 1,
+  };
 }
 
 export function buildMessageFields(authorId: string) {

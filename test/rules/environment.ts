@@ -12,10 +12,19 @@ export type Actor = (typeof ACTORS)[number];
 /** Each test file has a project of its own, so that files can run in parallel. */
 export async function createRulesEnvironment(projectId: string) {
   setLogLevel("silent");
-  const environment = await initializeTestEnvironment({ projectId, firestore: { rules: readFileSync("firestore.rules", "utf8") } });
+  const environment = await initializeTestEnvironment({
+    projectId,
+    firestore: { rules: readFileSync("firestore.rules", "utf8") },
+  });
   const adminDatabase = getFirestore(initializeApp({ projectId }, projectId));
   const clients = Object.fromEntries(
-    ACTORS.map((actor) => [actor, (actor === "signedOut" ? environment.unauthenticatedContext() : environment.authenticatedContext(actor)).firestore()]),
+    ACTORS.map((actor) => [
+      actor,
+      (actor === "signedOut"
+        ? environment.unauthenticatedContext()
+        : environment.authenticatedContext(actor)
+      ).firestore(),
+    ]),
   ) as unknown as Record<Actor, Firestore>;
 
   /** Restores the base documents and applies `overrides`, where null deletes. */

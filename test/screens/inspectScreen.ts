@@ -12,13 +12,17 @@ export const LONG_PERSON_NAME = "Maximiliana Featherstonehaugh-Oyelaran";
 export const LONG_DOG_NAME = "Sir Reginald Wigglesworth the Third";
 export const LONG_TITLE = "Settle on the mat while visitors come through the front door and sit down";
 
+/** A resize or a color scheme change takes one frame to reach React and another to paint. */
+function waitForPaint(page: Page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 async function saveScreenshots(page: Page, name: string, colorScheme: string) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    // A resize takes one frame to measure and another to paint.
-    await page.evaluate(
-      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-    );
+    await waitForPaint(page);
     await page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
   }
 }
@@ -39,6 +43,7 @@ export async function inspectScreen(page: Page, name: string) {
   const inspect = test.info().project.name === "screenshots" ? saveScreenshots : expectNoSeriousViolations;
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
     await inspect(page, name, colorScheme);
   }
 }

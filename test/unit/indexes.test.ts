@@ -5,7 +5,9 @@ import indexConfig from "../../firestore.indexes.json";
 
 type QueryBuilder = (...args: string[]) => Query<Record<string, unknown>>;
 
-const queries = Object.values(import.meta.glob<Record<string, QueryBuilder>>("../../src/domain/queries/*.ts", { eager: true }))
+const queries = Object.values(
+  import.meta.glob<Record<string, QueryBuilder>>("../../src/domain/queries/*.ts", { eager: true }),
+)
   .flatMap((module) => Object.entries(module))
   .filter(([name]) => name.startsWith("query"))
   // A date is a valid stand-in for every parameter, because only a query's fields decide its index.
@@ -16,12 +18,22 @@ const queries = Object.values(import.meta.glob<Record<string, QueryBuilder>>("..
 function findRequiredIndex({ collectionGroup, where = [], orderBy }: (typeof queries)[number]) {
   const equalityFields = where
     .filter(([, operator]) => ["==", "in", "array-contains"].includes(operator))
-    .map(([fieldPath, operator]) => (operator === "array-contains" ? { fieldPath, arrayConfig: "CONTAINS" } : { fieldPath, order: "ASCENDING" }));
-  const rangeFieldPaths = where.filter(([, operator]) => /[<>]/.test(operator)).map(([fieldPath]) => fieldPath);
+    .map(([fieldPath, operator]) =>
+      operator === "array-contains"
+        ? { fieldPath, arrayConfig: "CONTAINS" }
+        : { fieldPath, order: "ASCENDING" },
+    );
+  const rangeFieldPaths = where
+    .filter(([, operator]) => /[<>]/.test(operator))
+    .map(([fieldPath]) => fieldPath);
   const order = orderBy?.[1] === "desc" ? "DESCENDING" : "ASCENDING";
-  const sortedFields = [...new Set([...(orderBy ? [orderBy[0]] : []), ...rangeFieldPaths.sort()])].map((fieldPath) => ({ fieldPath, order }));
+  const sortedFields = [...new Set([...(orderBy ? [orderBy[0]] : []), ...rangeFieldPaths.sort()])].map(
+    (fieldPath) => ({ fieldPath, order }),
+  );
   const fields = [...equalityFields, ...sortedFields];
-  return sortedFields.length > 0 && fields.length > 1 ? [{ collectionGroup, queryScope: "COLLECTION", fields }] : [];
+  return sortedFields.length > 0 && fields.length > 1
+    ? [{ collectionGroup, queryScope: "COLLECTION", fields }]
+    : [];
 }
 
 function serializeIndexes(indexes: object[]) {
@@ -43,8 +55,13 @@ test("no query uses a field that is exempt from indexing", () => {
   expect(queriedFields.filter((field) => exemptFields.includes(field))).toEqual([]);
 });
 
-test.each(Object.values(COLLECTION_GROUP_FILTERS))("$collectionId has a collection-group index on $field", ({ collectionId, field, operator }) => {
-  const override = indexConfig.fieldOverrides.find(({ collectionGroup, fieldPath }) => collectionGroup === collectionId && fieldPath === field);
-  const mode = operator === "==" ? { order: "ASCENDING" } : { arrayConfig: "CONTAINS" };
-  expect(override?.indexes).toContainEqual({ ...mode, queryScope: "COLLECTION_GROUP" });
-});
+test.each(Object.values(COLLECTION_GROUP_FILTERS))(
+  "$collectionId has a collection-group index on $field",
+  ({ collectionId, field, operator }) => {
+    const override = indexConfig.fieldOverrides.find(
+      ({ collectionGroup, fieldPath }) => collectionGroup === collectionId && fieldPath === field,
+    );
+    const mode = operator === "==" ? { order: "ASCENDING" } : { arrayConfig: "CONTAINS" };
+    expect(override?.indexes).toContainEqual({ ...mode, queryScope: "COLLECTION_GROUP" });
+  },
+);

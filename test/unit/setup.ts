@@ -6,6 +6,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-sortables", () => require("./sortablesMock"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("expo-crypto", () => ({
   getRandomValues: (bytes: Uint8Array) => require("node:crypto").randomFillSync(bytes),

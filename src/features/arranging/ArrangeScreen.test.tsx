@@ -5,8 +5,6 @@ import { buildAssignment } from "../../../dev/seed/records";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 
-jest.mock("react-native-sortables", () => jest.requireActual("../../../test/unit/sortablesMock"));
-
 const FUTURE_MONDAY = "2099-01-05";
 
 test("an exercise moves to another window without dragging, for one day only", async () => {

@@ -5,7 +5,6 @@ import { buildElement } from "../../../dev/seed/records";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 
-jest.mock("react-native-sortables", () => jest.requireActual("../../../test/unit/sortablesMock"));
 jest.mock("@/device/pickDocument", () => ({
   pickDocument: async () => ({ name: "mat.txt", byteCount: 3, readBase64: async () => "U2l0" }),
 }));

@@ -57,10 +57,18 @@ export class SimulatedDevice {
         persistedStore,
         (write) =>
           new Promise((resolve, reject) => {
-            process.request = { write, acknowledge: () => resolve("accepted"), fail: () => reject(new Error("Simulated timeout")) };
+            process.request = {
+              write,
+              acknowledge: () => resolve("accepted"),
+              fail: () => reject(new Error("Simulated timeout")),
+            };
           }),
       );
-      process.session = { store: persistedStore.store, outbox, listeners: createListenerRegistry(persistedStore.store) };
+      process.session = {
+        store: persistedStore.store,
+        outbox,
+        listeners: createListenerRegistry(persistedStore.store),
+      };
       outbox.flush();
     });
   }

@@ -14,7 +14,9 @@ export class SimulatedServer {
   }
 
   listRecords(path: string, date?: string) {
-    return [...(this.recordsByPath.get(path)?.values() ?? [])].filter((record) => date === undefined || record.date === date);
+    return [...(this.recordsByPath.get(path)?.values() ?? [])].filter(
+      (record) => date === undefined || record.date === date,
+    );
   }
 
   sendSnapshot(observer: ListenerObserver, path: string, date?: string) {

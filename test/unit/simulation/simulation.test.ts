@@ -23,7 +23,12 @@ const ACTION_WEIGHTS = {
 
 const stepArbitrary = fc.noBias(
   fc.record({
-    action: fc.oneof(...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight }))),
+    action: fc.oneof(
+      ...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({
+        arbitrary: fc.constant(action),
+        weight,
+      })),
+    ),
     deviceIndex: fc.nat(2),
     randomValue: fc.nat(),
     // A storage operation takes 1 ms, so after the shortest pauses the next step interrupts it.
@@ -46,8 +51,11 @@ describe.each([2027, 8])(`${STEP_COUNT} steps on three devices with seed %i`, (s
       simulation[step.action](device, step.randomValue);
       await vi.advanceTimersByTimeAsync(step.pauseMs);
       if (!device.isRunning) continue;
-      const doses = simulation.getDeviceDay(device, simulation.dates.at(-1)).filter((task) => task.kind === "medication");
-      if (new Set(doses.map((dose) => dose.slotId)).size < doses.length) duplicatedDoses.push(`step ${index}`);
+      const doses = simulation
+        .getDeviceDay(device, simulation.dates.at(-1))
+        .filter((task) => task.kind === "medication");
+      if (new Set(doses.map((dose) => dose.slotId)).size < doses.length)
+        duplicatedDoses.push(`step ${index}`);
     }
     await simulation.settle();
   }, 240_000);
@@ -74,7 +82,9 @@ describe.each([2027, 8])(`${STEP_COUNT} steps on three devices with seed %i`, (s
   test("every log is later than the logs that its author had seen", () => {
     const logs = simulation.server.listRecords(LOGS_PATH) as Log[];
     const loggedAtById = new Map(logs.map((log) => [log.id, log.loggedAt]));
-    expect(logs.filter((log) => log.seenLogIds.some((seenId) => loggedAtById.get(seenId) >= log.loggedAt))).toEqual([]);
+    expect(
+      logs.filter((log) => log.seenLogIds.some((seenId) => loggedAtById.get(seenId) >= log.loggedAt)),
+    ).toEqual([]);
   });
 
   test("every device ends equal to the server on every day", () => {

@@ -16,7 +16,13 @@ export const LOGS_PATH = collections.logs("biscuit").path;
 const ROUTINE_PATH = collections.routineItems("biscuit").path;
 
 const ROUTINE_ITEMS = [
-  buildRoutineItem({ id: "pill", kind: "medication", title: "Pill", dose: "20 mg", times: ["08:00", "20:00"] }),
+  buildRoutineItem({
+    id: "pill",
+    kind: "medication",
+    title: "Pill",
+    dose: "20 mg",
+    times: ["08:00", "20:00"],
+  }),
   buildRoutineItem({ id: "meal", times: ["07:30", "19:00"] }),
   buildRoutineItem({ id: "walk", kind: "walk", title: "Walk", times: [null] }),
 ];
@@ -75,7 +81,9 @@ export class Simulation {
     const [owner] = this.devices;
     if (!owner.isRunning) return;
     const item = pickItem(ROUTINE_ITEMS, randomValue);
-    const slots = item.slots.slice((randomValue >> 4) % 3).map((slot, index) => ({ ...slot, time: convertMinutesToTime((randomValue >> index) % 1440) }));
+    const slots = item.slots
+      .slice((randomValue >> 4) % 3)
+      .map((slot, index) => ({ ...slot, time: convertMinutesToTime((randomValue >> index) % 1440) }));
     const write = this.createWrite(ROUTINE_PATH, { ...item, slots });
     this.saveWrite(owner, slots.length > 0 ? write : { ...write, operation: "delete" });
   }
@@ -146,7 +154,12 @@ export class Simulation {
   }
 
   private createLogContext({ userId, clockOffsetMs }: SimulatedDevice, seenLogs: Log[]) {
-    return { logId: `log${this.writeCount}`, author: { authorId: userId, authorName: userId }, nowMs: Date.now() + clockOffsetMs, seenLogs };
+    return {
+      logId: `log${this.writeCount}`,
+      author: { authorId: userId, authorName: userId },
+      nowMs: Date.now() + clockOffsetMs,
+      seenLogs,
+    };
   }
 
   private createWrite(path: string, { id, ...fields }: { id: string } & object): Write {
