@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import type { AppServices } from "@/data/services";
 import { AppRoot } from "@/features/shell/AppRoot";
@@ -11,6 +12,9 @@ const services: AppServices = {
   billing: billingStandIn,
   pushGateway: isPushEnabled() ? pushStandIn : undefined,
 };
+
+// Lets the benchmark and the browser console open any screen: `router.push("/settings")`.
+Object.assign(globalThis, { router });
 
 function DevApp(): ReactElement {
   return <AppRoot services={services} />;

@@ -29,12 +29,23 @@ export async function hasDemoData(): Promise<boolean> {
 /** Loads the demo accounts, dated from today in this computer's time zone. */
 export async function seedDemoData(): Promise<void> {
   await clearEmulators();
-  const settings = { timezone: Intl.DateTimeFormat().resolvedOptions().timeZone, reminderKinds: taskKindSchema.options };
+  const settings = {
+    timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    reminderKinds: taskKindSchema.options,
+  };
   const trainer = await seedTrainer({ ...settings, email: LOGINS.trainer.email });
   const owner = await seedUser({ ...settings, email: LOGINS.owner.email });
   const walker = await seedUser({ ...settings, email: LOGINS.walker.email, displayName: "Priya Nair" });
-  const quietOwner = await seedUser({ ...settings, email: LOGINS.quietOwner.email, displayName: "Ada Okafor" });
-  const selfTrainer = await seedUser({ ...settings, email: LOGINS.selfTrainer.email, displayName: "Lee Moreau" });
+  const quietOwner = await seedUser({
+    ...settings,
+    email: LOGINS.quietOwner.email,
+    displayName: "Ada Okafor",
+  });
+  const selfTrainer = await seedUser({
+    ...settings,
+    email: LOGINS.selfTrainer.email,
+    displayName: "Lee Moreau",
+  });
 
   await seedStarterLibrary(trainer.id);
   await seedRiveraFamily({ trainer, owner, walker });

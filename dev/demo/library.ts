@@ -11,6 +11,8 @@ export function getStarterElement(title: string): MethodElement {
 
 export function seedStarterLibrary(userId: string): Promise<void> {
   return commitWrites((writer) =>
-    starterElements.forEach((element, index) => setRecord(writer, collections.elements(userId), { ...element, updatedAt: Date.now() - index })),
+    starterElements.forEach((element, index) =>
+      setRecord(writer, collections.elements(userId), { ...element, updatedAt: Date.now() - index }),
+    ),
   );
 }

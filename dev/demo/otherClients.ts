@@ -12,7 +12,11 @@ import { getStarterElement } from "./library";
 import { seedMealsAndWalk } from "./routine";
 
 /** Juno's family has logged nothing for a week, so filling it in earns the 7-day badge. */
-export async function seedQuietClient(trainer: SeededUser, owner: SeededUser, walker: SeededUser): Promise<void> {
+export async function seedQuietClient(
+  trainer: SeededUser,
+  owner: SeededUser,
+  walker: SeededUser,
+): Promise<void> {
   const household = await seedHousehold({ name: "Okafor", owner, helpers: [walker], trainer });
   const dog = await seedDog(household, { trainer, name: "Juno", breed: "Border Collie", ageDays: 11 });
   await seedMealsAndWalk(dog);
@@ -32,7 +36,9 @@ export async function seedClientWithDraft(trainer: SeededUser): Promise<void> {
   await seedSkillLevel(dog, skill, { level: 2, ageDays: 8 });
   await seedDraft(dog, await seedSession(dog, -1, "10:00"), {
     assessments: [{ skillId: skill.id, level: 3, comment: "Came away from a squirrel twice." }],
-    assignmentChanges: [{ elementId: assignment.elementId, changes: { frequencyPerDay: 2, currentStepIndex: 1 } }],
+    assignmentChanges: [
+      { elementId: assignment.elementId, changes: { frequencyPerDay: 2, currentStepIndex: 1 } },
+    ],
     recap: "Mochi's recall is coming along fast. Play the game twice a day, and add a little distance.",
   });
 }

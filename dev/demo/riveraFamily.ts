@@ -24,7 +24,10 @@ const LOOK_EXERCISE = getStarterElement("Look, then look back");
 async function seedPlan(dog: Dog): Promise<void> {
   await seedMealsAndWalk(dog);
   await seedRoutineItem(dog, { kind: "medication", title: "Fluoxetine", dose: "20 mg", times: ["08:00"] });
-  await seedAssignment(dog, MAT_EXERCISE, { currentStepIndex: 1, note: "Use the blue mat, away from the door." });
+  await seedAssignment(dog, MAT_EXERCISE, {
+    currentStepIndex: 1,
+    note: "Use the blue mat, away from the door.",
+  });
   await seedAssignment(dog, LOOK_EXERCISE, { currentStepIndex: 2 });
   await seedAssignment(dog, getStarterElement("Block the view of the street"));
   const placements = {
@@ -47,9 +50,11 @@ async function seedPlan(dog: Dog): Promise<void> {
 function createLogChooser(dog: Dog, { owner, walker }: People): ChooseLog {
   const currentTime = getLocalTime(Date.now(), dog.timezone);
   return (task, daysAgo) => {
-    const isStillAhead = daysAgo === 0 && (task.kind === "exercise" || (task.scheduledTime ?? "24:00") > currentTime);
+    const isStillAhead =
+      daysAgo === 0 && (task.kind === "exercise" || (task.scheduledTime ?? "24:00") > currentTime);
     if (isStillAhead || (daysAgo === 13 && task.kind === "exercise")) return null;
-    if (task.sourceId === LOOK_EXERCISE.id) return { by: owner, stepIndex: 2, outcome: daysAgo % 2 === 1 ? "tooHard" : "ok" };
+    if (task.sourceId === LOOK_EXERCISE.id)
+      return { by: owner, stepIndex: 2, outcome: daysAgo % 2 === 1 ? "tooHard" : "ok" };
     if (task.sourceId !== MAT_EXERCISE.id) return { by: task.kind === "walk" ? walker : owner };
     const flag = daysAgo === 1 ? { note: "Got up when the doorbell rang.", isFlagged: true } : {};
     return { by: owner, stepIndex: 1, outcome: "easy", ...flag };
@@ -63,12 +68,16 @@ async function seedProgress(dog: Dog): Promise<void> {
   await seedSkillLevel(dog, sit, { level: 3, ageDays: 7, comment: "Held it while the kettle boiled." });
   await seedSkillLevel(dog, settle, { level: 2, ageDays: 7 });
   await seedSkillLevel(dog, getStarterElement("Check in"), { level: 1, ageDays: 7 });
-  await seedMilestone(dog, "Calm greetings", [[sit, 3], [settle, 3]]);
+  await seedMilestone(dog, "Calm greetings", [
+    [sit, 3],
+    [settle, 3],
+  ]);
   await seedMilestone(dog, "A quiet coffee outside", [[settle, 4]]);
 }
 
 async function seedCoaching(dog: Dog, { trainer, owner, walker }: People): Promise<void> {
-  const recap = "Biscuit sits with mild distractions now. This week, keep mat practice short and end while it is going well.";
+  const recap =
+    "Biscuit sits with mild distractions now. This week, keep mat practice short and end while it is going well.";
   const session = await seedSession(dog, -7, "14:00");
   await seedRecord(collections.sessions(trainer.id), { ...session, status: "done" });
   await seedDraft(dog, session, { state: "confirmed", recap });
@@ -81,12 +90,24 @@ async function seedCoaching(dog: Dog, { trainer, owner, walker }: People): Promi
     createdAt: session.end,
   });
   await createNotices(
-    { eventKey: `recap:${session.id}`, recipientIds: [owner.id], kind: "recap", title: "Your recap from Dana", body: recap, href: routes.recaps(dog.id), dogId: dog.id, actorIds: [trainer.id] },
+    {
+      eventKey: `recap:${session.id}`,
+      recipientIds: [owner.id],
+      kind: "recap",
+      title: "Your recap from Dana",
+      body: recap,
+      href: routes.recaps(dog.id),
+      dogId: dog.id,
+      actorIds: [trainer.id],
+    },
     session.end,
   );
   await seedSession(dog, 0, "17:00");
   await seedSession(dog, 7, "17:00");
-  await seedQuickEntry(dog, walker, { note: "Watched a scooter go by, then looked at me.", isFlagged: false });
+  await seedQuickEntry(dog, walker, {
+    note: "Watched a scooter go by, then looked at me.",
+    isFlagged: false,
+  });
   await seedMessages(dog, MAT_EXERCISE.id, [
     { by: owner, text: "He chews the mat. Should we stop?", minutesAgo: 3_000 },
     { by: trainer, text: "Feed faster, and end after a minute.", minutesAgo: 2_900 },
@@ -105,7 +126,12 @@ export async function seedRiveraFamily(people: People): Promise<void> {
     breed: "Beagle mix",
     birthDate: getDogDate(household, -900),
     weightKg: 12.5,
-    safety: { triggers: "Doorbells and scooters. Cross the street and scatter treats.", equipment: "Front-clip harness and the 6 ft leash.", vetName: "Maple Street Vets", vetPhone: "555-0142" },
+    safety: {
+      triggers: "Doorbells and scooters. Cross the street and scatter treats.",
+      equipment: "Front-clip harness and the 6 ft leash.",
+      vetName: "Maple Street Vets",
+      vetPhone: "555-0142",
+    },
   });
   await seedInvite(household, { label: "Grandma" });
   await seedPlan(dog);

@@ -11,7 +11,12 @@ import { exitWithError, SetupError } from "./prerequisites";
 
 const DATA_DIRECTORY = ".emulator-data";
 const SCHEDULE_INTERVAL_MS = 60_000;
-const SCHEDULED_FUNCTION_NAMES = ["generateDailyTasks", "failOverdueDrafts", "syncGoogleCalendars", "resumeAccountDeletions"];
+const SCHEDULED_FUNCTION_NAMES = [
+  "generateDailyTasks",
+  "failOverdueDrafts",
+  "syncGoogleCalendars",
+  "resumeAccountDeletions",
+];
 const APP_URL = getAppUrl(PORTS.dev);
 
 const runningProcesses: BackgroundProcess[] = [];
@@ -68,13 +73,26 @@ async function runDevStack(): Promise<void> {
   ]);
   const expo = startBackgroundProcess({
     command: "expo",
-    args: ["start", "dev", "--port", String(PORTS.dev.app), "--localhost", "--dev-client", "--scheme", "treatpouch"],
+    args: [
+      "start",
+      "dev",
+      "--port",
+      String(PORTS.dev.app),
+      "--localhost",
+      "--dev-client",
+      "--scheme",
+      "treatpouch",
+    ],
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_TYPESCRIPT_SETUP: "1", BROWSER: "none" },
     logFile: path.join(BUILD_DIRECTORY, "expo.log"),
     readyPattern: /Waiting on/,
   });
   runningProcesses.push(emulators, expo);
-  await Promise.all([startStandInServer(PORTS.dev.standIns), prepareBackend(emulators), prepareWebBundle(expo)]);
+  await Promise.all([
+    startStandInServer(PORTS.dev.standIns),
+    prepareBackend(emulators),
+    prepareWebBundle(expo),
+  ]);
   printInstructions();
   await Promise.race(runningProcesses.map((running) => running.exited));
   throw new SetupError(`The emulators or Expo exited. See the logs in ${BUILD_DIRECTORY}/.`);

@@ -9,7 +9,10 @@ function renderMessage({ to, subject, text }: MailMessage): string {
 }
 
 function renderInbox(messages: MailMessage[]): string {
-  return renderPage("Test inbox", messages.map(renderMessage).join("") || "<p>No mail yet. Reload after sending some.</p>");
+  return renderPage(
+    "Test inbox",
+    messages.map(renderMessage).join("") || "<p>No mail yet. Reload after sending some.</p>",
+  );
 }
 
 export function createMailRouter(): Router {
