@@ -101,7 +101,7 @@ service cloud.firestore {
       return ['exercise', 'meal', 'walk', 'medication', 'management', 'custom'];
     }
 
-    function isOwnWork(record) {
+    function isAuthoredByCaller(record) {
       return isUser(record.authorId) && isText(record.authorName, 200);
     }
 
@@ -291,7 +291,7 @@ service cloud.firestore {
             && isDate(item.startDate)
             && (item.endDate == null || (isDate(item.endDate) && item.endDate >= item.startDate));
         }
-        allow create, update: if canEditDog(getDog()) && isRoutineItem(request.resource.data);
+        allow create, update: if canEditDog(getDog()) && isId(itemId) && isRoutineItem(request.resource.data);
         allow delete: if canEditDog(getDog());
       }
 
@@ -336,7 +336,8 @@ service cloud.firestore {
             && (log.undoesLogId == null || isId(log.undoesLogId))
             && isList(log.seenLogIds, 200);
         }
-        allow create: if isDogMember(getDog()) && isOwnWork(request.resource.data) && isLog(request.resource.data);
+        allow create: if isDogMember(getDog()) && isAuthoredByCaller(request.resource.data)
+          && isId(logId) && isLog(request.resource.data);
         allow update: if isIdenticalResend();
       }
 
@@ -349,8 +350,8 @@ service cloud.firestore {
             && entry.isFlagged is bool
             && isEpochMs(entry.createdAt);
         }
-        allow create: if isDogMember(getDog()) && isOwnWork(request.resource.data)
-          && isQuickEntry(request.resource.data);
+        allow create: if isDogMember(getDog()) && isAuthoredByCaller(request.resource.data)
+          && isId(entryId) && isQuickEntry(request.resource.data);
         allow update: if isIdenticalResend();
       }
 
@@ -362,7 +363,7 @@ service cloud.firestore {
             && isEpochMs(message.createdAt);
         }
         allow create: if (isDogMember(getDog()) || (canReadDog(getDog()) && hasPro()))
-          && isOwnWork(request.resource.data) && isMessage(request.resource.data);
+          && isAuthoredByCaller(request.resource.data) && isId(messageId) && isMessage(request.resource.data);
         allow update: if isIdenticalResend();
       }
     }

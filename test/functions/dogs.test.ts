@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { createClientCallable } from "@/domain/callables/clients";
 import { archiveDogCallable, createOwnDogCallable } from "@/domain/callables/dogs";
 import { collections } from "@/domain/collections";
 import { DAY_MS } from "@/domain/dates";
@@ -106,6 +107,22 @@ test("a birth date in the future is refused", async () => {
   const profile = { ...createDogProfile("Juno"), birthDate: getDogDate(user, 1) };
 
   await expect(callAs(user, createOwnDogCallable, { dogId: randomUUID(), profile })).rejects.toMatchObject({
+    userMessage: "A birth date can't be in the future.",
+  });
+});
+
+test("a client dog's birth date in the future is refused", async () => {
+  const trainer = await seedTrainer();
+  const profile = { ...createDogProfile("Juno"), birthDate: getDogDate(trainer, 2) };
+  const input = {
+    householdId: randomUUID(),
+    dogId: randomUUID(),
+    name: "Rivera",
+    contactEmail: null,
+    profile,
+  };
+
+  await expect(callAs(trainer, createClientCallable, input)).rejects.toMatchObject({
     userMessage: "A birth date can't be in the future.",
   });
 });

@@ -1,10 +1,13 @@
 import { beforeAll, expect, test } from "vitest";
 import { exportDataCallable } from "@/domain/callables/accounts";
+import { archiveDogCallable } from "@/domain/callables/dogs";
+import { acceptInviteCallable } from "@/domain/callables/invites";
 import { collections } from "@/domain/collections";
 import { seedDog, seedFamily } from "../../dev/seed/dogs";
+import { seedInvitedClient } from "../../dev/seed/invites";
 import { seedRecord } from "../../dev/seed/plans";
 import { buildElement } from "../../dev/seed/records";
-import { seedTrainer, type SeededUser } from "../../dev/seed/users";
+import { seedTrainer, seedUser, type SeededUser } from "../../dev/seed/users";
 import { commitWrites, setRecord } from "../../functions/src/core/database";
 import { updateDogAccess } from "../../functions/src/dogs/dogRecords";
 import { getUserText, seedActiveClient, seedFlaggedEntry } from "../support/activeClient";
@@ -81,6 +84,18 @@ test("a deleted dog is exported only to its owner", async () => {
   const exports = await Promise.all([owner, helper, trainer].map(downloadExport));
 
   expect(exports.map((data) => `dogs/${dog.id}` in data)).toEqual([true, false, false]);
+});
+
+test("a dog that was deleted before the family joined is exported only to its trainer", async () => {
+  const { trainer, household, invite } = await seedInvitedClient();
+  const dog = await seedDog(household, { trainer });
+  await callAs(trainer, archiveDogCallable, { dogId: dog.id });
+  const owner = await seedUser();
+  await callAs(owner, acceptInviteCallable, { token: invite.token });
+
+  const exports = await Promise.all([owner, trainer].map(downloadExport));
+
+  expect(exports.map((data) => `dogs/${dog.id}` in data)).toEqual([false, true]);
 });
 
 test("a former helper gets their own entries without the dog", async () => {

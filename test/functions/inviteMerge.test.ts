@@ -71,6 +71,16 @@ test("merging adds the training plan to the day and keeps the owner's routine an
     ]);
 });
 
+test("an ended assignment keeps its dates through a merge", async () => {
+  const { family, client, acceptAndMerge } = await seedFamilyWithInvite();
+  const dates = { startDate: getDogDate(client.dog, -9), endDate: getDogDate(client.dog, -3) };
+  const assignment = await seedAssignment(client.dog, buildElement(), dates);
+
+  await acceptAndMerge();
+
+  expect(await getRecord(collections.assignments(family.dog.id), assignment.id)).toMatchObject(dates);
+});
+
 test("skill levels and milestones follow a merged dog", async () => {
   const { family, client, acceptAndMerge } = await seedFamilyWithInvite();
   const skillLevel = {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { archiveDogCallable } from "@/domain/callables/dogs";
 import {
   bookSessionCallable,
   cancelSessionCallable,
@@ -18,7 +19,13 @@ import { seedRecord, seedRoutineItem } from "../../dev/seed/plans";
 import { seedDraft, seedQuickEntry, seedSession } from "../../dev/seed/sessions";
 import type { SeededUser } from "../../dev/seed/users";
 import { setPlanTier } from "../../functions/src/accounts/setPlanTier";
-import { commitWrites, getRecord, listRecords, updateRecord } from "../../functions/src/core/database";
+import {
+  commitWrites,
+  deleteRecord,
+  getRecord,
+  listRecords,
+  updateRecord,
+} from "../../functions/src/core/database";
 import { updateDogAccess } from "../../functions/src/dogs/dogRecords";
 import { updateLogFlag, updateQuickEntryFlag } from "../../functions/src/sessions/updateFlags";
 import { callAs } from "../support/server";
@@ -102,6 +109,15 @@ describe("booking", () => {
       .toMatchObject({ status: "cancelled" });
     expect(await getRecord(collections.drafts(trainer.id), draft.id)).toMatchObject({ state: "discarded" });
   });
+
+  test("the trainer gets a notice when the family deletes a dog with an upcoming session", async () => {
+    const { trainer, owner, dog } = await seedClientFamily();
+    await seedSession(dog, 1, "10:00");
+
+    await callAs(owner, archiveDogCallable, { dogId: dog.id });
+
+    await expect.poll(() => listNoticeTitles(trainer)).toEqual(["Biscuit's sessions are canceled"]);
+  });
 });
 
 describe("flags", () => {
@@ -154,6 +170,16 @@ describe("flags", () => {
     const entry = await seedQuickEntry(dog, helper, { createdAt: Date.now() - DAY_MS });
 
     await expect.poll(() => listSummaryIds(dog, "flags")).toEqual([entry.id]);
+  });
+
+  test("an event that arrives after its author's account was deleted sends no notice", async () => {
+    const { trainer, helper, dog } = await seedClientFamily();
+    await commitWrites((writer) => deleteRecord(writer, collections.accounts, helper.id));
+    const entry = await seedQuickEntry(dog, helper);
+
+    await updateQuickEntryFlag(dog.id, entry, Date.now());
+
+    expect(await listNoticeTitles(trainer)).toEqual([]);
   });
 
   test("a full summary drops its oldest flag", async () => {

@@ -10,7 +10,9 @@ import {
 import { collections } from "@/domain/collections";
 import { seedClientFamily } from "../../dev/seed/dogs";
 import { seedElement } from "../../dev/seed/plans";
+import { seedSkillLevel } from "../../dev/seed/progress";
 import { commitWrites, deleteRecord, getRecord } from "../../functions/src/core/database";
+import { endTrainerLink } from "../../functions/src/households/membership";
 import { callAs } from "../support/server";
 
 /** A client's dog with two milestones: "greetings", which needs Sit at 3, and then "cafe", which has no targets. */
@@ -95,4 +97,25 @@ test("deleting the next milestone moves on without a badge", async () => {
   const { trainer, dogId, getSummary } = await seedMilestones();
   await callAs(trainer, deleteMilestoneCallable, { dogId, milestoneId: "greetings" });
   expect(await getSummary()).toMatchObject({ nextMilestoneTitle: "Cafe visit", badgeCodes: [] });
+});
+
+test("deleting a former trainer's milestone does not count as self-training", async () => {
+  const { trainer, owner, dog } = await seedClientFamily();
+  const reference = { dogId: dog.id, milestoneId: "cafe" };
+  await callAs(trainer, saveMilestoneCallable, { ...reference, goal: { title: "Cafe visit", targets: [] } });
+  await endTrainerLink(dog.householdId, trainer.id);
+
+  await callAs(owner, deleteMilestoneCallable, reference);
+
+  expect(await getRecord(collections.dogs, dog.id)).toMatchObject({ isSelfTrained: false });
+});
+
+test("removing a former trainer's skill level does not count as self-training", async () => {
+  const { trainer, owner, dog } = await seedClientFamily();
+  await seedSkillLevel(dog, { id: "sit", title: "Sit" }, { level: 2 });
+  await endTrainerLink(dog.householdId, trainer.id);
+
+  await callAs(owner, removeSkillLevelCallable, { dogId: dog.id, skillId: "sit" });
+
+  expect(await getRecord(collections.dogs, dog.id)).toMatchObject({ isSelfTrained: false });
 });

@@ -90,6 +90,16 @@ describe.each(OWNER_RECORDS)("the fields of $path", ({ path, fields, isExisting 
   });
 });
 
+// The server copies these ids into tasks and summaries, whose schemas would reject them.
+test.each([{ path: ROUTINE_PATH, buildFields: () => documents.ROUTINE_ITEM }, ...AUTHORED_RECORDS])(
+  "an invalid document id beside $path is refused",
+  async ({ path, buildFields }) => {
+    const invalidPath = `${path} copy`;
+    await seedDocuments({ [invalidPath]: null });
+    expect(await canSet("owner", invalidPath, buildFields("owner"))).toBe(false);
+  },
+);
+
 describe("values at the edge of what the app's schemas accept", () => {
   test.each([
     ["200 accented characters", { title: "é".repeat(200) }, true],

@@ -8,9 +8,8 @@ import { requireHouseholdTrainer, requirePro } from "../core/guards";
 import { defineHandler } from "../core/handler";
 import { updateDogAccess, writeNewDog } from "../dogs/dogRecords";
 import { createHouseholdNotice } from "../households/householdNotice";
-import { findHouseholdRecords, type HouseholdRecords } from "../households/householdRecords";
+import { deleteHousehold, findHouseholdRecords, type HouseholdRecords } from "../households/householdRecords";
 import { markInvitesCancelled } from "../invites/inviteRecords";
-import { deleteClientHousehold } from "./deleteClientHousehold";
 
 /** Reads a client with only the dogs of `trainerId`. The link is checked again, since the family can end it. */
 async function getClientRecords(
@@ -73,7 +72,7 @@ export const removeClient = defineHandler(
         throw new AppError("conflict", "This family has joined, so you can only end the training link.");
       markInvitesCancelled(transaction, household.pendingInvites);
       for (const dog of dogs) updateDogAccess(transaction, dog.id, { archived: true });
-      deleteClientHousehold(transaction, householdId);
+      deleteHousehold(transaction, householdId);
       return null;
     }),
 );

@@ -1,7 +1,7 @@
 import type { ServerServices } from "../services";
 import type { Handler } from "./handler";
 
-/** What one folder of the server contributes to the deployment. */
+/** What one directory of the server contributes to the deployment. */
 export type Area = {
   handlers?: Handler[];
   /** Creates the area's triggers, schedules and HTTP functions, keyed by function name. */

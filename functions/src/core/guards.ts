@@ -54,19 +54,27 @@ export function requirePro<Input, Grant extends Caller>(guard: Guard<Input, Gran
 
 // A missing record and a forbidden one give the same error, so that ids cannot be probed.
 
-function createDogGuard(
-  isAllowed: (dog: Dog, userId: string) => boolean,
-): Guard<{ dogId: string }, DogCaller> {
+type DogAccessRule = (dog: Dog, userId: string) => boolean;
+
+function isDogTrainer(dog: Dog, userId: string): boolean {
+  return dog.trainerId === userId;
+}
+
+async function getAllowedDog(dogId: string, userId: string, isAllowed: DogAccessRule): Promise<Dog> {
+  const dog = await findRecord(collections.dogs, dogId);
+  if (!dog || dog.archived || !isAllowed(dog, userId)) throw new AppError("forbidden");
+  return dog;
+}
+
+function createDogGuard(isAllowed: DogAccessRule): Guard<{ dogId: string }, DogCaller> {
   return async (identity, { dogId }) => {
     const caller = await requireAccount(identity);
-    const dog = await findRecord(collections.dogs, dogId);
-    if (!dog || dog.archived || !isAllowed(dog, caller.userId)) throw new AppError("forbidden");
-    return { ...caller, dog };
+    return { ...caller, dog: await getAllowedDog(dogId, caller.userId, isAllowed) };
   };
 }
 
 export const requireDogOwner = createDogGuard((dog, userId) => dog.ownerId === userId);
-export const requireDogTrainer = createDogGuard((dog, userId) => dog.trainerId === userId);
+export const requireDogTrainer = createDogGuard(isDogTrainer);
 /** The dog's trainer or, when it has none, its owner. */
 export const requireDogCoach = createDogGuard((dog, userId) => getCoachId(dog) === userId);
 
@@ -112,7 +120,5 @@ export async function requireSessionTrainer(
   input: { sessionId: string },
 ): Promise<SessionCaller & DogCaller> {
   const caller = await requireSessionAuthor(identity, input);
-  const dog = await findRecord(collections.dogs, caller.session.dogId);
-  if (!dog || dog.archived || dog.trainerId !== caller.userId) throw new AppError("forbidden");
-  return { ...caller, dog };
+  return { ...caller, dog: await getAllowedDog(caller.session.dogId, caller.userId, isDogTrainer) };
 }

@@ -1,8 +1,6 @@
 import { createOwnDogCallable } from "@/domain/callables/dogs";
 import { collections } from "@/domain/collections";
-import { getLocalDate } from "@/domain/dates";
 import { hasReachedFreeDogLimit } from "@/domain/dogProfile/dogLimit";
-import { FUTURE_BIRTH_DATE_MESSAGE } from "@/domain/dogProfile/profileForm";
 import { AppError } from "@/domain/errors";
 import { assertPro } from "@/domain/planTier";
 import { queryOwnedDogs } from "@/domain/queries/dogs";
@@ -16,9 +14,6 @@ export const createOwnDog = defineHandler(
   createOwnDogCallable,
   requireAccount,
   async ({ dogId, profile }, caller) => {
-    if (profile.birthDate && profile.birthDate > getLocalDate(caller.nowMs, caller.profile.timezone)) {
-      throw new AppError("invalidInput", FUTURE_BIRTH_DATE_MESSAGE);
-    }
     await runTransaction(async (transaction) => {
       const [existingDog, ownedDogs, ownHousehold] = await Promise.all([
         findRecord(collections.dogs, dogId, transaction),

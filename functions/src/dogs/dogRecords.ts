@@ -1,5 +1,8 @@
 import { collections } from "@/domain/collections";
 import { getLocalDate, getNextMidnightMs } from "@/domain/dates";
+import { FUTURE_BIRTH_DATE_MESSAGE } from "@/domain/dogProfile/profileForm";
+import { AppError } from "@/domain/errors";
+import { hasFamilyJoined } from "@/domain/households/household";
 import { summarizeHistory } from "@/domain/progress/streak";
 import type { Dog, DogAccess, DogProfile } from "@/domain/records/dog";
 import type { Household } from "@/domain/records/household";
@@ -20,6 +23,8 @@ export function writeNewDog(
   nowMs: number,
 ): Dog {
   const today = getLocalDate(nowMs, household.timezone);
+  if (profile.birthDate && profile.birthDate > today)
+    throw new AppError("invalidInput", FUTURE_BIRTH_DATE_MESSAGE);
   const access: DogAccess = {
     householdId: household.id,
     householdName: household.name,
@@ -28,7 +33,7 @@ export function writeNewDog(
     trainerId: trainer?.id ?? null,
     trainerName: trainer?.displayName ?? null,
     timezone: household.timezone,
-    joinedOn: household.memberIds.length > 0 ? today : null,
+    joinedOn: hasFamilyJoined(household) ? today : null,
     archived: false,
   };
   const dog: Dog = {

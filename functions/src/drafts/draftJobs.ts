@@ -26,7 +26,7 @@ export function failDraftJob(job: DraftJob, nowMs: number): Promise<void> {
   });
 }
 
-/** Fails the drafts whose function died before it could store an outcome. */
+/** Fails the drafts whose function was terminated before it could store an outcome. */
 export async function failOverdueDrafts(nowMs: number): Promise<void> {
   const jobs = await listRecords(queryOverdueDraftJobs(nowMs));
   await Promise.all(jobs.map((job) => failDraftJob(job, nowMs)));

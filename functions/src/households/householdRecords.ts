@@ -3,7 +3,7 @@ import { AppError } from "@/domain/errors";
 import { queryHouseholdDogs } from "@/domain/queries/dogs";
 import type { Dog } from "@/domain/records/dog";
 import type { Household } from "@/domain/records/household";
-import { findRecord, listRecords, type Transaction } from "../core/database";
+import { deleteRecord, findRecord, listRecords, type Transaction, type Writer } from "../core/database";
 
 /** `dogs` includes archived dogs, whose access fields follow the household's too. Oldest first. */
 export type HouseholdRecords = { household: Household; dogs: Dog[] };
@@ -30,4 +30,10 @@ export async function getOwnedHouseholdRecords(
   const records = await findHouseholdRecords(householdId, transaction);
   if (records?.household.ownerId !== ownerId) throw new AppError("conflict");
   return records;
+}
+
+/** The caller moves or archives the household's dogs in the same commit. */
+export function deleteHousehold(writer: Writer, householdId: string): void {
+  deleteRecord(writer, collections.households, householdId);
+  deleteRecord(writer, collections.availability, householdId);
 }

@@ -6,11 +6,10 @@ import { listTrainerIds } from "@/domain/households/household";
 import { queryActiveAssignments } from "@/domain/queries/day";
 import type { Dog } from "@/domain/records/dog";
 import type { Profile } from "@/domain/records/user";
-import { deleteClientHousehold } from "../clients/deleteClientHousehold";
 import { listRecords, setRecord, updateRecord, type Transaction } from "../core/database";
 import { updateDogAccess } from "../dogs/dogRecords";
 import { buildOwnHousehold, findOwnHousehold } from "../dogs/ownHousehold";
-import { listHouseholdDogs, type HouseholdRecords } from "../households/householdRecords";
+import { deleteHousehold, listHouseholdDogs, type HouseholdRecords } from "../households/householdRecords";
 import type { JoinResult } from "./inviteRecords";
 import { readMerge, writeMerge, type DogPair } from "./mergeDogs";
 
@@ -50,9 +49,13 @@ export async function joinAsOwner(
     })),
   );
 
-  const access = { householdId, ownerId: owner.id, memberIds, timezone, joinedOn: today };
+  const access = { householdId, ownerId: owner.id, memberIds, timezone };
   for (const { dog, mergedIntoId, assignments } of arrivals) {
-    updateDogAccess(transaction, dog.id, { ...access, archived: dog.archived || mergedIntoId !== undefined });
+    updateDogAccess(transaction, dog.id, {
+      ...access,
+      joinedOn: dog.archived ? null : today,
+      archived: dog.archived || mergedIntoId !== undefined,
+    });
     // An assignment starts on the trainer's date, which can be tomorrow in the family's time zone.
     for (const { id } of assignments.filter(({ startDate }) => startDate > today))
       updateRecord(transaction, collections.assignments(dog.id), id, { startDate: today });
@@ -62,7 +65,7 @@ export async function joinAsOwner(
   const unmergedOwnDogs = ownDogs.filter((dog) => !merges.some((merge) => merge.ownDogId === dog.id));
   const trainerIds = listTrainerIds(household, [...unmergedOwnDogs, ...client.dogs]);
   setRecord(transaction, collections.households, { ...household, trainerIds });
-  if (ownHousehold) deleteClientHousehold(transaction, clientId);
+  if (ownHousehold) deleteHousehold(transaction, clientId);
 
   const acceptance = {
     householdId,

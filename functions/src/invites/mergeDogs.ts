@@ -8,6 +8,7 @@ import type { MedicationDifference } from "@/domain/records/invite";
 import type { Assignment } from "@/domain/records/plan";
 import type { Draft, Recap, TrainingSession } from "@/domain/records/session";
 import type { Message } from "@/domain/records/thread";
+import { getAssignmentState } from "@/domain/training/assignments";
 import { listRecords, setRecord, updateRecord, type Transaction } from "../core/database";
 import { readPlan } from "../days/readPlan";
 import { updateDogAccess } from "../dogs/dogRecords";
@@ -29,6 +30,11 @@ type MergeRecords = DogPair & {
   medicationDifferences: MedicationDifference[];
 };
 
+/** An ended assignment is returned unchanged, because `startDate` may not be after `endDate`. */
+function resetStartDate(assignment: Assignment, today: LocalDate): Assignment {
+  return getAssignmentState(assignment, today) === "ended" ? assignment : { ...assignment, startDate: today };
+}
+
 /** Separate from `writeMerge`, because a transaction has to finish all its reads before its first write. */
 export async function readMerge(
   transaction: Transaction,
@@ -45,7 +51,7 @@ export async function readMerge(
     trainerId,
     arrivingProgress: await readSkillProgress(arrivingDog.id, transaction),
     ownProgress: await readSkillProgress(ownDog.id, transaction),
-    assignments: assignments.map((assignment) => ({ ...assignment, startDate: today })),
+    assignments: assignments.map((assignment) => resetStartDate(assignment, today)),
     recaps: await listRecords({ collection: collections.recaps(arrivingDog.id) }, transaction),
     messages: await listRecords({ collection: collections.messages(arrivingDog.id) }, transaction),
     sessions: await listRecords(queryAllDogSessions(trainerId, arrivingDog.id), transaction),

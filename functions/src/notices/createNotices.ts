@@ -23,7 +23,7 @@ export async function createNotices(
           findRecord(collections.notices(userId), noticeId, transaction),
         ]);
         if (!account || existingNotice) return;
-        // Strictly increasing, so that a notice is never born older than the reader's read mark.
+        // Strictly increasing, so that a new notice's `createdAt` always exceeds the reader's `noticesReadAt`.
         const createdAt = Math.max(nowMs, account.latestNoticeAt + 1);
         setRecord(transaction, collections.notices(userId), { ...content, id: noticeId, createdAt });
         updateRecord(transaction, collections.accounts, userId, { latestNoticeAt: createdAt });

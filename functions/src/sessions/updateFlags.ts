@@ -45,6 +45,8 @@ function recomputeFlag(dogId: string, record: FlaggedRecord): Promise<Summary | 
 async function updateFlag(dogId: string, record: FlaggedRecord, nowMs: number): Promise<void> {
   const summary = await recomputeFlag(dogId, record);
   if (!summary?.trainerId || summary.trainerId === record.authorId) return;
+  // A late event still holds the name and note of an account that has since been deleted.
+  if (!(await findRecord(collections.accounts, record.authorId))) return;
   await createNotices(
     {
       eventKey: `flag:${dogId}:${record.id}`,

@@ -7,7 +7,7 @@ import { isSelfTrainingFree } from "@/domain/training/selfTraining";
 import { findRecord, listRecords, runTransaction, updateRecord, type Transaction } from "../core/database";
 import type { DogCaller } from "../core/guards";
 
-type CoachTransactionOptions = {
+export type CoachTransactionOptions = {
   /** False for a change that is free to every owner and does not mark the dog as self-trained. */
   countsAsSelfTraining?: boolean;
 };

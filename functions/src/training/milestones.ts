@@ -11,7 +11,7 @@ import { reorderMilestones, upsertMilestone } from "@/domain/training/milestones
 import { deleteRecord, setRecord, type Transaction } from "../core/database";
 import { requireDogCoach, type DogCaller } from "../core/guards";
 import { defineHandler, type RequestContext } from "../core/handler";
-import { runCoachTransaction } from "./coachTransaction";
+import { runCoachTransaction, type CoachTransactionOptions } from "./coachTransaction";
 import { readSkillProgress, writeSkillProgress, type SkillProgress } from "./skillProgress";
 
 /** Makes the stored milestones equal to `milestones`, then re-evaluates them. */
@@ -35,12 +35,17 @@ export function writeMilestones(
 function changeMilestones(
   caller: DogCaller & RequestContext,
   transformMilestones: (milestones: Milestone[]) => Milestone[],
+  options?: CoachTransactionOptions,
 ): Promise<null> {
-  return runCoachTransaction(caller, async (transaction) => {
-    const progress = await readSkillProgress(caller.dog.id, transaction);
-    writeMilestones(transaction, progress, transformMilestones(progress.milestones), caller.nowMs);
-    return null;
-  });
+  return runCoachTransaction(
+    caller,
+    async (transaction) => {
+      const progress = await readSkillProgress(caller.dog.id, transaction);
+      writeMilestones(transaction, progress, transformMilestones(progress.milestones), caller.nowMs);
+      return null;
+    },
+    options,
+  );
 }
 
 export const saveMilestone = defineHandler(
@@ -70,5 +75,7 @@ export const deleteMilestone = defineHandler(
   deleteMilestoneCallable,
   requireDogCoach,
   ({ milestoneId }, caller) =>
-    changeMilestones(caller, (milestones) => milestones.filter(({ id }) => id !== milestoneId)),
+    changeMilestones(caller, (milestones) => milestones.filter(({ id }) => id !== milestoneId), {
+      countsAsSelfTraining: false,
+    }),
 );

@@ -37,11 +37,15 @@ export const removeSkillLevel = defineHandler(
   removeSkillLevelCallable,
   requireDogCoach,
   ({ dogId, skillId }, caller) =>
-    runCoachTransaction(caller, async (transaction) => {
-      const progress = await readSkillProgress(dogId, transaction);
-      deleteRecord(transaction, collections.skillLevels(dogId), skillId);
-      const skillLevels = progress.skillLevels.filter(({ id }) => id !== skillId);
-      writeSkillProgress(transaction, { ...progress, skillLevels }, [], caller.nowMs);
-      return null;
-    }),
+    runCoachTransaction(
+      caller,
+      async (transaction) => {
+        const progress = await readSkillProgress(dogId, transaction);
+        deleteRecord(transaction, collections.skillLevels(dogId), skillId);
+        const skillLevels = progress.skillLevels.filter(({ id }) => id !== skillId);
+        writeSkillProgress(transaction, { ...progress, skillLevels }, [], caller.nowMs);
+        return null;
+      },
+      { countsAsSelfTraining: false },
+    ),
 );

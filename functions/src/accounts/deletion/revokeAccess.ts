@@ -13,7 +13,7 @@ import {
   updateRecord,
 } from "../../core/database";
 import { updateDogAccess } from "../../dogs/dogRecords";
-import { findHouseholdRecords } from "../../households/householdRecords";
+import { deleteHousehold, findHouseholdRecords } from "../../households/householdRecords";
 import { endTrainerLink, removeHouseholdMember } from "../../households/membership";
 import { eraseUserInvites } from "../../invites/eraseUserInvites";
 import { deleteAuthUser } from "../authUsers";
@@ -24,8 +24,7 @@ function deleteHouseholdIfOwned(householdId: string, userId: string): Promise<vo
     const records = await findHouseholdRecords(householdId, transaction);
     if (records?.household.ownerId !== userId) return;
     for (const dog of records.dogs) updateDogAccess(transaction, dog.id, { archived: true });
-    deleteRecord(transaction, collections.households, householdId);
-    deleteRecord(transaction, collections.availability, householdId);
+    deleteHousehold(transaction, householdId);
   });
 }
 

@@ -63,12 +63,19 @@ function listDogSections(dog: Dog, userId: string): ExportSection[] {
   ];
 }
 
-/** A deleted dog's history is still stored, so its owner gets it. Nobody else does. */
+/**
+ * A deleted dog's history is still stored, so its owner gets it. A dog that the trainer deleted before the
+ * family joined was never shown to that family, and may have been added to the wrong client.
+ */
+function canExportDog({ archived, joinedOn, ownerId, trainerId }: Dog, userId: string): boolean {
+  return !archived || userId === (joinedOn === null ? trainerId : ownerId);
+}
+
 async function listExportedDogs(userId: string): Promise<Dog[]> {
   const queries = [queryAllOwnedDogs(userId), queryMemberDogs(userId), queryDogsLinkedToTrainer(userId)];
   const dogs = (await Promise.all(queries.map((query) => listRecords(query)))).flat();
   const dogsById = new Map(dogs.map((dog) => [dog.id, dog]));
-  return [...dogsById.values()].filter((dog) => !dog.archived || dog.ownerId === userId);
+  return [...dogsById.values()].filter((dog) => canExportDog(dog, userId));
 }
 
 /** Sorted by key, so that a cursor keeps its position when a dog is added or removed between two pages. */

@@ -9,7 +9,7 @@ type GoogleErrorKind =
   | "conflict"
   /** Status 410: the sync token has expired, or the event is already deleted. */
   | "gone"
-  /** A rate limit or a server error, which a retry may cure. */
+  /** A rate limit or a server error, after which a retry may succeed. */
   | "transient"
   /** Any other failure, including a request without a response. */
   | "failed";
