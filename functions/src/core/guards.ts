@@ -52,14 +52,13 @@ export function requirePro<Input, Grant extends Caller>(guard: Guard<Input, Gran
   };
 }
 
-// A missing record and a forbidden one give the same error, so that ids cannot be probed.
-
 type DogAccessRule = (dog: Dog, userId: string) => boolean;
 
 function isDogTrainer(dog: Dog, userId: string): boolean {
   return dog.trainerId === userId;
 }
 
+/** A missing record and a forbidden one give the same error, so that ids cannot be probed. */
 async function getAllowedDog(dogId: string, userId: string, isAllowed: DogAccessRule): Promise<Dog> {
   const dog = await findRecord(collections.dogs, dogId);
   if (!dog || dog.archived || !isAllowed(dog, userId)) throw new AppError("forbidden");
