@@ -1,5 +1,4 @@
 import { defineConfig } from "@playwright/test";
-import { PORTS } from "./dev/ports";
 import { chromiumLaunchOptions } from "./test/support/chromium";
 
 export default defineConfig({
@@ -19,8 +18,5 @@ export default defineConfig({
   // The emulator starts a process for a function's first call, which takes seconds on a busy machine.
   expect: { timeout: 20_000 },
   use: { launchOptions: chromiumLaunchOptions, actionTimeout: 20_000, screenshot: "only-on-failure" },
-  webServer: {
-    command: `tsx test/support/serveWeb.ts dev/.build/web ${PORTS.test.app}`,
-    port: PORTS.test.app,
-  },
+  globalSetup: "./test/support/webServer.ts",
 });

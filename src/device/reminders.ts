@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { z } from "zod";
 import type { Reminder, ReminderPlan, ReminderTarget } from "@/domain/reminders/planReminders";
 import type { ReminderPermission, ReminderScheduler } from "./reminderTypes";
@@ -77,6 +77,12 @@ function scheduleReminder(reminder: Reminder): Promise<string> {
   });
 }
 
+/**
+ * Android picks an exact or an inexact alarm only when scheduling, and still lists the alarms that a force-stop
+ * cancelled. They are therefore scheduled again at start and on each return to the foreground.
+ */
+let areAlarmsStale = Platform.OS === "android";
+
 async function reconcileNotifications(plan: ReminderPlan): Promise<void> {
   const [scheduledRequests, presentedNotifications] = await Promise.all([
     Notifications.getAllScheduledNotificationsAsync(),
@@ -94,19 +100,30 @@ async function reconcileNotifications(plan: ReminderPlan): Promise<void> {
     ),
   ]);
   const missingReminders = plan.upcoming.filter(
-    (reminder) => !scheduledRequests.some((request) => matchesReminder(request, reminder)),
+    (reminder) =>
+      (areAlarmsStale && reminder.dueAt > Date.now()) ||
+      !scheduledRequests.some((request) => matchesReminder(request, reminder)),
   );
+  areAlarmsStale = false;
   await Promise.all(missingReminders.map(scheduleReminder));
 }
 
 let latestReconciliation: Promise<void> = Promise.resolve();
+let latestPlan: ReminderPlan | null = null;
 
 /** Plans are applied in sequence, so that a slow earlier one cannot restore a cancelled reminder. */
 function applyPlan(plan: ReminderPlan): Promise<void> {
+  latestPlan = plan;
   const reconcilePlan = (): Promise<void> => reconcileNotifications(plan);
   latestReconciliation = latestReconciliation.then(reconcilePlan, reconcilePlan);
   return latestReconciliation;
 }
+
+AppState.addEventListener("change", (state) => {
+  if (Platform.OS !== "android" || state !== "active" || !latestPlan) return;
+  areAlarmsStale = true;
+  applyPlan(latestPlan).catch(console.error);
+});
 
 function subscribeToTaps(listener: (target: ReminderTarget) => void): () => void {
   function handleResponse({ notification: { request } }: Notifications.NotificationResponse): void {

@@ -57,7 +57,7 @@ export function ScreenFrame({
           <View className="flex-1">{children}</View>
         )}
         {footer ? (
-          <KeyboardFooter bottomInset={bottomInset}>
+          <KeyboardFooter bottomInset={bottomInset} isSticky={!isAboveTabBar}>
             <View
               className="gap-8 bg-page px-16 pb-16 pt-8"
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -1,56 +1,48 @@
 import {
   createContext,
   use,
-  useEffect,
+  useId,
+  useLayoutEffect,
   useState,
-  type PropsWithChildren,
+  type Dispatch,
   type ReactElement,
-  type ReactNode,
+  type SetStateAction,
 } from "react";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@/theme/dimensions";
-import { IconButton } from "./IconButton";
+import { GestureRoot } from "./GestureRoot";
 import { KeyboardPaddedView } from "./keyboard";
-import { ShellContext } from "./ShellContext";
-import { Heading } from "./Text";
+import { SheetPanel, type SheetProps } from "./SheetPanel";
+import { IsScreenFocusedContext } from "./ShellContext";
 import { useIsMotionReduced } from "./useIsMotionReduced";
 
-export type SheetProps = PropsWithChildren<{
-  title: string;
-  onClose: () => void;
-  footer?: ReactNode;
-  /** Set to false when `children` scroll by themselves. */
-  isScrollable?: boolean;
-}>;
+export type { SheetProps };
 
-/** Lets a sheet tell the sheet that contains it that it is covered, so that screen readers skip the lower one. */
-const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+/** By id, in opening order. */
+type NestedSheets = Map<string, SheetProps>;
+type SetNestedSheets = Dispatch<SetStateAction<NestedSheets>>;
 
-/** A floating sheet. It is open while mounted, so render it conditionally and its state resets on close. */
-export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps): ReactElement {
+const SetNestedSheetsContext = createContext<SetNestedSheets | null>(null);
+
+function SheetModal(props: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
-  const { areSheetsHidden } = use(ShellContext);
-  const [isCovered, setIsCovered] = useState(false);
-  const setParentCovered = use(SetParentCoveredContext);
-  useEffect(() => {
-    setParentCovered?.(true);
-    return () => setParentCovered?.(false);
-  }, [setParentCovered]);
-
+  // A native modal would otherwise cover a screen that is pushed above its own, such as the paywall.
+  const isScreenFocused = use(IsScreenFocusedContext);
+  const [nestedSheets, setNestedSheets] = useState<NestedSheets>(new Map());
+  const topSheet = [...nestedSheets.values()].at(-1) ?? props;
   return (
-    <SetParentCoveredContext value={setIsCovered}>
-      <Modal
-        aria-hidden={isCovered}
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        visible={!areSheetsHidden}
-        animationType={isMotionReduced ? "none" : "fade"}
-        aria-label={title}
-        onRequestClose={onClose}
-      >
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isScreenFocused}
+      animationType={isMotionReduced ? "none" : "fade"}
+      aria-label={topSheet.title}
+      onRequestClose={topSheet.onClose}
+    >
+      <GestureRoot>
         <KeyboardPaddedView>
           <View
             className="flex-1 justify-end px-8"
@@ -59,30 +51,51 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
               paddingBottom: Math.max(insets.bottom, spacing[24]),
             }}
           >
-            <View className="z-10 w-full max-w-column shrink gap-8 self-center rounded-card bg-page py-16">
-              <View className="flex-row items-center gap-12 px-16">
-                <Heading variant="title" numberOfLines={3} className="flex-1">
-                  {title}
-                </Heading>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
-              {isScrollable ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-12 px-16"
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                <View className="shrink gap-12">{children}</View>
-              )}
-              {footer ? <View className="gap-8 px-16 pt-8">{footer}</View> : null}
-            </View>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+            <SetNestedSheetsContext value={setNestedSheets}>
+              <SheetPanel {...props} isCovered={props !== topSheet} />
+              {[...nestedSheets].map(([id, sheet]) => (
+                <SheetPanel key={id} {...sheet} isCovered={sheet !== topSheet} />
+              ))}
+            </SetNestedSheetsContext>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={topSheet.onClose}
+              className="absolute inset-0 bg-scrim"
+            />
           </View>
         </KeyboardPaddedView>
-      </Modal>
-    </SetParentCoveredContext>
+      </GestureRoot>
+    </Modal>
+  );
+}
+
+/** Shows its panel in the enclosing sheet's modal, because iOS cannot dismiss two modals at once. */
+function NestedSheet({
+  sheet,
+  setNestedSheets,
+}: {
+  sheet: SheetProps;
+  setNestedSheets: SetNestedSheets;
+}): null {
+  const id = useId();
+  useLayoutEffect(
+    () => setNestedSheets((sheets) => new Map(sheets).set(id, sheet)),
+    [id, sheet, setNestedSheets],
+  );
+  useLayoutEffect(
+    () => () => setNestedSheets((sheets) => new Map([...sheets].filter(([key]) => key !== id))),
+    [id, setNestedSheets],
+  );
+  return null;
+}
+
+/** A floating sheet. It is open while mounted, so render it conditionally and its state resets on close. */
+export function Sheet(props: SheetProps): ReactElement {
+  const setNestedSheets = use(SetNestedSheetsContext);
+  return setNestedSheets ? (
+    <NestedSheet sheet={props} setNestedSheets={setNestedSheets} />
+  ) : (
+    <SheetModal {...props} />
   );
 }

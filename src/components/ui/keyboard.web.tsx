@@ -26,3 +26,11 @@ export function KeyboardFooter({ children }: KeyboardFooterProps): ReactElement 
 export function KeyboardPaddedView({ children }: PropsWithChildren): ReactElement {
   return <View className="flex-1">{children}</View>;
 }
+
+export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView className="grow-0" contentContainerClassName="gap-12 px-16">
+      {children}
+    </ScrollView>
+  );
+}

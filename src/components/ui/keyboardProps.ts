@@ -8,4 +8,4 @@ export type KeyboardScrollViewProps = PropsWithChildren<{
   scrollRef?: RefCallback<ScrollView>;
 }>;
 
-export type KeyboardFooterProps = PropsWithChildren<{ bottomInset: number }>;
+export type KeyboardFooterProps = PropsWithChildren<{ bottomInset: number; isSticky: boolean }>;

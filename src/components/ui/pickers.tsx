@@ -1,24 +1,15 @@
-import { useState, type ReactElement } from "react";
-import { Keyboard, Pressable } from "react-native";
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
 import { useFormatter } from "../FormatterContext";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { NativePicker } from "./NativePicker";
 import type { PickerProps } from "./pickerProps";
 import { Text } from "./Text";
-
-function usePicker(props: PickerProps): { openPicker: () => void; picker: ReactElement | null } {
-  const [isOpen, setIsOpen] = useState(false);
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-  return { openPicker, picker: isOpen ? <NativePicker {...props} onClose={() => setIsOpen(false)} /> : null };
-}
+import { useSystemPicker } from "./useSystemPicker";
 
 export function DateInput(props: Omit<PickerProps, "mode">): ReactElement {
   const { formatDate } = useFormatter();
-  const { openPicker, picker } = usePicker({ ...props, mode: "date" });
+  const { openPicker, picker } = useSystemPicker({ ...props, mode: "date" });
   const text = props.value ? formatDate(props.value, "withYear") : "Choose a date";
   return (
     <>
@@ -39,7 +30,7 @@ export function DateInput(props: Omit<PickerProps, "mode">): ReactElement {
 }
 
 export function TimePickerButton(props: Omit<PickerProps, "mode">): ReactElement {
-  const { openPicker, picker } = usePicker({ ...props, mode: "time" });
+  const { openPicker, picker } = useSystemPicker({ ...props, mode: "time" });
   return (
     <>
       <IconButton icon="clock-outline" variant="plain" label="Open the clock" onPress={openPicker} />

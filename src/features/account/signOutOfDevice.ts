@@ -5,7 +5,7 @@ import { eraseExportFile } from "@/device/exportFile";
 import { eraseAllRecordings } from "@/device/recordingStore";
 
 /** Erases what an account leaves on the device outside its store, so that the next user finds none of it. */
-export async function eraseDeviceLeftovers(): Promise<void> {
+export async function eraseResidualDeviceData(): Promise<void> {
   await Promise.all([
     eraseAllRecordings(),
     eraseExportFile(),
@@ -15,6 +15,6 @@ export async function eraseDeviceLeftovers(): Promise<void> {
 }
 
 export async function signOutOfDevice(): Promise<void> {
-  await eraseDeviceLeftovers();
+  await eraseResidualDeviceData();
   await signOutAndErase();
 }

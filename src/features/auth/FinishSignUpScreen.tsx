@@ -16,7 +16,7 @@ import { callServer } from "@/data/callServer";
 import { getDeviceTimezone } from "@/device/locale";
 import { completeSignUpCallable } from "@/domain/callables/accounts";
 import type { Role } from "@/domain/records/user";
-import { eraseDeviceLeftovers, signOutOfDevice } from "../account/signOutOfDevice";
+import { eraseResidualDeviceData, signOutOfDevice } from "../account/signOutOfDevice";
 import { Field } from "../forms/Field";
 import { RequestFallback } from "../forms/RequestFallback";
 import { useAppForm } from "../forms/useAppForm";
@@ -58,7 +58,7 @@ function DetailsForm({ initialRole }: { initialRole: Role }): ReactElement {
 async function resumeSignUp(): Promise<{ needsDetails: boolean; role: Role }> {
   const { role = "family", displayName } = (await findPendingSignUp(await findSignedInEmail())) ?? {};
   if (displayName) await completeSignUp({ role, displayName });
-  else if (await eraseIfAccountDeleted()) await eraseDeviceLeftovers();
+  else if (await eraseIfAccountDeleted()) await eraseResidualDeviceData();
   return { needsDetails: !displayName, role };
 }
 

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, Keyboard, View } from "react-native";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadState } from "@/components/ui/LoadState";
@@ -44,6 +44,7 @@ function ClientList({ clients }: { clients: Client[] }): ReactElement {
         initialNumToRender={10}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
     </>

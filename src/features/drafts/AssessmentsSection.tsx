@@ -44,10 +44,15 @@ export function AssessmentsSection({
 
   function renderCard({ skillId, level, comment }: Assessment): ReactElement {
     const skill = findSkill(skillId, context);
-    const drop = (): void => onChange(assessments.filter((assessment) => assessment.skillId !== skillId));
+    const removeAssessment = (): void =>
+      onChange(assessments.filter((assessment) => assessment.skillId !== skillId));
     if (!skill)
       return (
-        <UnresolvedCard key={skillId} isLoading={context.loadingElementIds.includes(skillId)} onDrop={drop} />
+        <UnresolvedCard
+          key={skillId}
+          isLoading={context.loadingElementIds.includes(skillId)}
+          onRemove={removeAssessment}
+        />
       );
     const differences = [
       { label: "Level", before: formatLevel(getCurrentLevel(skillId)), after: formatLevel(level) },
@@ -59,7 +64,7 @@ export function AssessmentsSection({
         title={skill.title}
         differences={differences}
         onEdit={() => setEditedSkill(skill)}
-        onDrop={drop}
+        onRemove={removeAssessment}
       />
     );
   }

@@ -10,7 +10,7 @@ type ChangeCardProps = {
   subtitle?: string;
   differences?: Difference[];
   onEdit?: () => void;
-  onDrop: () => void;
+  onRemove: () => void;
 };
 
 export function ChangeCard({
@@ -18,7 +18,7 @@ export function ChangeCard({
   subtitle,
   differences = [],
   onEdit,
-  onDrop,
+  onRemove,
 }: ChangeCardProps): ReactElement {
   return (
     <Card testID="draft-change">
@@ -34,7 +34,7 @@ export function ChangeCard({
         {onEdit && (
           <IconButton icon="pencil-outline" variant="plain" label={`Edit ${title}`} onPress={onEdit} />
         )}
-        <IconButton icon="close" variant="plain" label={`Drop ${title}`} onPress={onDrop} />
+        <IconButton icon="close" variant="plain" label={`Drop ${title}`} onPress={onRemove} />
       </View>
       {differences.map(({ label, before, after }) => (
         <View key={label}>
@@ -54,17 +54,17 @@ export function ChangeCard({
 /** Stands in for an item whose element has not loaded, or can no longer be used. */
 export function UnresolvedCard({
   isLoading,
-  onDrop,
+  onRemove,
 }: {
   isLoading: boolean;
-  onDrop: () => void;
+  onRemove: () => void;
 }): ReactElement {
-  if (isLoading) return <ChangeCard title="Loading…" onDrop={onDrop} />;
+  if (isLoading) return <ChangeCard title="Loading…" onRemove={onRemove} />;
   return (
     <ChangeCard
       title="No longer in your methodology"
       subtitle="Drop this to confirm the rest."
-      onDrop={onDrop}
+      onRemove={onRemove}
     />
   );
 }

@@ -33,7 +33,7 @@ export function PlanChangesSection({ changes, context, onChange }: PlanChangesSe
     ({ id }) => !changes.some(({ elementId }) => elementId === id),
   );
 
-  function dropChange(elementId: string): void {
+  function removeChange(elementId: string): void {
     onChange(changes.filter((change) => change.elementId !== elementId));
   }
 
@@ -46,7 +46,7 @@ export function PlanChangesSection({ changes, context, onChange }: PlanChangesSe
   function saveChange({ base, isNew }: AssignmentPreview, values: AssignmentChanges): void {
     const change = { elementId: base.id, changes: selectChanges(base, values) };
     if (isNew || Object.keys(change.changes).length > 0) onChange(upsertItem(changes, change, "elementId"));
-    else dropChange(base.id);
+    else removeChange(base.id);
     setEditedPreview(null);
     setIsPicking(false);
   }
@@ -54,13 +54,13 @@ export function PlanChangesSection({ changes, context, onChange }: PlanChangesSe
   function renderCard(change: AssignmentChange): ReactElement {
     const { elementId } = change;
     const preview = previewAssignmentChange(change, context);
-    const drop = (): void => dropChange(elementId);
+    const removeThisChange = (): void => removeChange(elementId);
     if (!preview)
       return (
         <UnresolvedCard
           key={elementId}
           isLoading={context.loadingElementIds.includes(elementId)}
-          onDrop={drop}
+          onRemove={removeThisChange}
         />
       );
     const differences = listDifferences(preview, formatter);
@@ -72,7 +72,7 @@ export function PlanChangesSection({ changes, context, onChange }: PlanChangesSe
         subtitle={preview.isNew ? "New in the plan" : existingSubtitle}
         differences={differences}
         onEdit={() => setEditedPreview(preview)}
-        onDrop={drop}
+        onRemove={removeThisChange}
       />
     );
   }

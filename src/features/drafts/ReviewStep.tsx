@@ -28,7 +28,7 @@ export function ReviewStep({ writeUp, draft }: { writeUp: WriteUp; draft: Draft 
   const { content, changeContent } = review;
   const context = useDraftContext(summary, content);
   const { durationMs } = useVoiceNote(sessionId);
-  const confirmation = useAction(review.confirm);
+  const confirmation = useAction(review.confirmDraft);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const status = combineStatuses(review, context);
 
@@ -90,7 +90,7 @@ export function ReviewStep({ writeUp, draft }: { writeUp: WriteUp; draft: Draft 
           message="Your notes stay, so you can add to them and start a new draft."
           confirmLabel="Discard"
           isDestructive
-          onConfirm={review.discard}
+          onConfirm={review.discardDraft}
           onClose={() => setIsDiscarding(false)}
         />
       )}

@@ -18,8 +18,8 @@ type DraftReview = {
   status: LoadStatus;
   content: DraftContent;
   changeContent: (changes: Partial<DraftContent>) => void;
-  confirm: () => Promise<void>;
-  discard: () => Promise<void>;
+  confirmDraft: () => Promise<void>;
+  discardDraft: () => Promise<void>;
 };
 
 /** The trainer's edited copy of a ready draft, which is saved as they go. */
@@ -45,7 +45,7 @@ export function useDraftReview(draft: Draft): DraftReview {
     flush,
   } = useAutosave({ assessments, assignmentChanges, recap }, saveEdits);
 
-  async function confirm(): Promise<void> {
+  async function confirmDraft(): Promise<void> {
     const recapIssue = recapTextSchema.safeParse(content.recap).error?.issues[0];
     if (recapIssue) throw new AppError("invalidInput", recapIssue.message);
     flush();
@@ -54,7 +54,7 @@ export function useDraftReview(draft: Draft): DraftReview {
     await Promise.all([voiceNote.erase(), deleteRecord(collection, sessionId, WRITE_DESCRIPTION)]);
   }
 
-  async function discard(): Promise<void> {
+  async function discardDraft(): Promise<void> {
     flush();
     await callServer(discardDraftCallable, { sessionId, requestId });
     await deleteRecord(collection, sessionId, WRITE_DESCRIPTION);
@@ -64,7 +64,7 @@ export function useDraftReview(draft: Draft): DraftReview {
     status,
     content,
     changeContent: (changes) => setValue({ ...content, ...changes }),
-    confirm,
-    discard,
+    confirmDraft,
+    discardDraft,
   };
 }

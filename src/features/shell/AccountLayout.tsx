@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { LoadState } from "@/components/ui/LoadState";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { ShellContext } from "@/components/ui/ShellContext";
+import { ShellContext, type Shell } from "@/components/ui/ShellContext";
 import { retrySync } from "@/data/accountData";
 import { AccountStoreProvider } from "@/data/AccountStoreProvider";
 import { useAuthState } from "@/data/auth/authState";
@@ -12,12 +12,21 @@ import { combineStatuses } from "@/domain/loadStatus";
 import { routes } from "@/domain/routes";
 import { CurrentUserContext } from "../account/CurrentUserContext";
 import { FinishSignUpScreen } from "../auth/FinishSignUpScreen";
-import { usePaywallRequest } from "../paywall/paywallRequest";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { AccountEffects } from "./AccountEffects";
 import { AppStack } from "./AppStack";
 import { FormatterProvider } from "./FormatterProvider";
 import { SyncBanner } from "./SyncBanner";
+
+const SHELL: Shell = {
+  banner: (
+    <>
+      <SyncBanner />
+      <ReminderBanner />
+    </>
+  ),
+  retryLoading: retrySync,
+};
 
 function CurrentUserGate({ userId }: { userId: string }): ReactElement {
   const profileResult = useDocument(collections.profiles, userId, { keepOffline: true });
@@ -53,24 +62,10 @@ function CurrentUserGate({ userId }: { userId: string }): ReactElement {
 /** Wraps every route that needs a signed-in user with a finished account. */
 export function AccountLayout(): ReactElement {
   const authState = useAuthState();
-  const areSheetsHidden = usePaywallRequest() !== null;
-  const shell = useMemo(
-    () => ({
-      banner: (
-        <>
-          <SyncBanner />
-          <ReminderBanner />
-        </>
-      ),
-      retryLoading: retrySync,
-      areSheetsHidden,
-    }),
-    [areSheetsHidden],
-  );
   if (authState.status !== "signedIn") return <Redirect href={routes.welcome} />;
   return (
     <AccountStoreProvider key={authState.userId}>
-      <ShellContext value={shell}>
+      <ShellContext value={SHELL}>
         <CurrentUserGate userId={authState.userId} />
       </ShellContext>
     </AccountStoreProvider>

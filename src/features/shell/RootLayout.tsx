@@ -1,6 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { GestureRoot } from "@/components/ui/GestureRoot";
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/Toast";
 import { useAppFonts } from "@/components/useAppFonts";
@@ -18,14 +19,16 @@ export function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <KeyboardProvider>
-      <FormatterProvider clockFormat="device">
-        <View className="flex-1 bg-page">
-          <StatusBar style="auto" />
-          <AppStack />
-          <ToastHost />
-        </View>
-      </FormatterProvider>
-    </KeyboardProvider>
+    <GestureRoot>
+      <KeyboardProvider>
+        <FormatterProvider clockFormat="device">
+          <View className="flex-1 bg-page">
+            <StatusBar style="auto" />
+            <AppStack />
+            <ToastHost />
+          </View>
+        </FormatterProvider>
+      </KeyboardProvider>
+    </GestureRoot>
   );
 }

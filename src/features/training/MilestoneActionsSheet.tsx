@@ -37,7 +37,7 @@ export function MilestoneActionsSheet({
 }: MilestoneActionsSheetProps): ReactElement {
   const [nestedSheet, setNestedSheet] = useState<"edit" | "delete" | null>(null);
   const ids = { dogId, milestoneId: milestone.id };
-  const tick = useAction(() =>
+  const reachedToggle = useAction(() =>
     callServer(tickMilestoneCallable, { ...ids, isTicked: !milestone.isTicked }).then(onClose),
   );
   const moveUp = useAction(() => callServer(moveMilestoneCallable, { ...ids, targetIndex: index - 1 }));
@@ -49,14 +49,14 @@ export function MilestoneActionsSheet({
       <Text aria-live="polite" color="soft">
         {joinDetails([`Milestone ${index + 1} of ${milestoneCount}`, formatTargets(milestone)])}
       </Text>
-      <ErrorBanner message={tick.error ?? moveUp.error ?? moveDown.error} />
+      <ErrorBanner message={reachedToggle.error ?? moveUp.error ?? moveDown.error} />
       <View className="gap-8">
         {!isMetByLevels && (
           <Button
             label={milestone.isTicked ? "Mark as not reached yet" : "Mark as reached"}
             icon={milestone.isTicked ? "undo" : "check"}
-            isBusy={tick.isRunning}
-            onPress={tick.run}
+            isBusy={reachedToggle.isRunning}
+            onPress={reachedToggle.run}
           />
         )}
         {milestoneCount > 1 && (
