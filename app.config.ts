@@ -59,7 +59,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       { image: "./assets/mark.png", imageWidth: 220, backgroundColor: palettes.light.hero },

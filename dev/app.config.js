@@ -12,5 +12,5 @@ module.exports = {
   userInterfaceStyle: appConfig.userInterfaceStyle,
   platforms: ["ios", "android", "web"],
   web: { ...appConfig.web, favicon: path.join(__dirname, "..", appConfig.web.favicon) },
-  plugins: [["expo-router", { asyncRoutes: { web: true, default: false } }]],
+  plugins: [["expo-router", { sitemap: false }]],
 };

@@ -22,9 +22,17 @@ export function getLocalTime(epochMs: number, timezone: string): LocalTime {
   return formatWallClock(epochMs, timezone).slice(11, 16);
 }
 
+/** A zone conversion goes through Intl and is slow, and screens ask for the current minute on every render. */
+const latestWallClocks = new Map<string, { minute: number; isoText: string }>();
+
+/** The result is exact to the minute. */
 function formatWallClock(epochMs: number, timezone: string): string {
+  const minute = Math.floor(epochMs / MINUTE_MS);
+  const latest = latestWallClocks.get(timezone);
+  if (latest?.minute === minute) return latest.isoText;
   const isoText = DateTime.fromMillis(epochMs, { zone: timezone }).toISO();
   if (isoText === null) throw new RangeError(`Invalid epochMs ${epochMs} or timezone "${timezone}"`);
+  latestWallClocks.set(timezone, { minute, isoText });
   return isoText;
 }
 

@@ -34,13 +34,18 @@ export async function createSignedInStorage(
 
 const cdpSessions = new WeakMap<Page, CDPSession>();
 
+/** One session per page, because a second one resets the first one's network overrides at each navigation. */
+export async function getCdpSession(page: Page) {
+  if (!cdpSessions.has(page)) cdpSessions.set(page, await page.context().newCDPSession(page));
+  return cdpSessions.get(page);
+}
+
 /**
  * Sets `navigator.onLine` and blocks or allows the backend. The app's own files stay reachable while offline,
  * as they are on a phone, so a reload is an offline start.
  */
 export async function setOnline(page: Page, isOnline: boolean) {
-  const session = cdpSessions.get(page) ?? (await page.context().newCDPSession(page));
-  cdpSessions.set(page, session);
+  const session = await getCdpSession(page);
   const conditions = { latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
   await session.send("Network.enable");
   await session.send("Network.emulateNetworkConditionsByRule", {

@@ -20,6 +20,8 @@ function commitWrite({ operation, path, documentId, fields }: Write): Promise<vo
 
 export function createFirestoreSender(userId: string): SendWrite {
   return async (write) => {
+    // Yields first, so that the change is painted before the SDK starts its work.
+    await new Promise((resolve) => setTimeout(resolve));
     const { auth } = getFirebase();
     await auth.authStateReady();
     if (auth.currentUser?.uid !== userId)
