@@ -1,6 +1,6 @@
 import { collections } from "@/domain/collections";
 import { chooseSyncAction, type CalendarEvent } from "@/domain/googleCalendar/syncAction";
-import type { TrainingSession } from "@/domain/records/session";
+import { isDraftOpen, type TrainingSession } from "@/domain/records/session";
 import { routes } from "@/domain/routes";
 import { findRecord } from "../core/database";
 import { createNotices } from "../notices/createNotices";
@@ -48,14 +48,15 @@ async function reconcileSession(connection: Connection, sessionId: string): Prom
   // Read in this order, an event that a concurrent sync is updating never passes for a change made at Google.
   const syncedVersion = await findSyncedVersion(connection, sessionId);
   const event = await findEvent(calendar, getEventId(sessionId));
-  const [session, account] = await Promise.all([
+  const [session, account, draft] = await Promise.all([
     findRecord(collections.sessions(trainerId), sessionId),
     findRecord(collections.accounts, trainerId),
+    findRecord(collections.drafts(trainerId), sessionId),
   ]);
   if (!session || !account) return;
 
   const hasSessionChanged = session.updatedAt !== syncedVersion;
-  const action = chooseSyncAction({ session, event, hasSessionChanged, planTier: account.planTier });
+  const action = chooseSyncAction({ session, event, hasSessionChanged, hasOpenDraft: isDraftOpen(draft), planTier: account.planTier });
   let sessionUpdatedAt = session.updatedAt;
   switch (action.type) {
     case "createEvent":

@@ -20,7 +20,7 @@ const movedEvent = { ...event, times: movedTimes };
 const deletedEvent = { ...event, isDeleted: true, times: null };
 
 function chooseAction(overrides: Partial<Parameters<typeof chooseSyncAction>[0]>) {
-  return chooseSyncAction({ session, event, hasSessionChanged: false, planTier: "pro", ...overrides });
+  return chooseSyncAction({ session, event, hasSessionChanged: false, hasOpenDraft: false, planTier: "pro", ...overrides });
 }
 
 test("a session without an event gets one", () => {
@@ -67,4 +67,8 @@ test.each([
   ["A session can last up to 12 hours.", { event: { ...event, times: { ...times, end: movedTimes.end } } }],
 ])("a refused move is reverted: %s", (reason, overrides) => {
   expect(chooseAction(overrides)).toMatchObject({ type: "revertEvent", reason });
+});
+
+test("deleting the event of a session with an open draft does not cancel the session", () => {
+  expect(chooseAction({ event: deletedEvent, hasOpenDraft: true }).type).toBe("none");
 });

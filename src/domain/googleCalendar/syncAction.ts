@@ -25,6 +25,8 @@ type SyncState = {
   event: CalendarEvent | null;
   /** Whether the session has changed since it last matched its event. */
   hasSessionChanged: boolean;
+  /** Cancelling such a session would discard its write-up. */
+  hasOpenDraft: boolean;
   planTier: PlanTier;
 };
 
@@ -52,12 +54,12 @@ function chooseMoveAction(sessionId: string, event: CalendarEvent, planTier: Pla
 }
 
 /** Chooses what makes a session and its event agree. When both changed the session wins: the family knows its time. */
-export function chooseSyncAction({ session, event, hasSessionChanged, planTier }: SyncState): SyncAction {
+export function chooseSyncAction({ session, event, hasSessionChanged, hasOpenDraft, planTier }: SyncState): SyncAction {
   if (!event) return { type: session.status === "cancelled" ? "none" : "createEvent" };
   if (matchesEvent(session, event)) return { type: "none" };
   if (session.status === "cancelled") return { type: "deleteEvent", event };
   if (hasSessionChanged) return { type: "updateEvent", event };
-  if (session.status === "done") return { type: "none" };
+  if (session.status === "done" || (event.isDeleted && hasOpenDraft)) return { type: "none" };
   if (event.isDeleted) return { type: "changeSession", change: { status: "cancelled" } };
   return chooseMoveAction(session.id, event, planTier);
 }
