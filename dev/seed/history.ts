@@ -6,7 +6,7 @@ import { foldDay } from "@/domain/day/foldLogs";
 import { planTasks } from "@/domain/day/planTasks";
 import { countDay } from "@/domain/progress/dayCounts";
 import type { Dog } from "@/domain/records/dog";
-import type { CountsByDate } from "@/domain/records/progress";
+import type { CountsByDate } from "@/domain/records/dayCounts";
 import type { Log, LogInput, Task } from "@/domain/records/task";
 import { commitWrites, getRecord, runTransaction, setRecord } from "../../functions/src/core/database";
 import { readHistory, writeHistory } from "../../functions/src/days/history";

@@ -13,7 +13,7 @@ export const TEST_PASSWORD = "good-dog-2027";
 export type SeededUser = NewUser & { id: string; password: string };
 
 /** A zone in which it is now between 12:00 and 13:00, so that no test run crosses its midnight. */
-export function getMiddayTimezone(): string {
+function getMiddayTimezone(): string {
   const offsetHours = 12 - new Date().getUTCHours();
   // The sign of an Etc/GMT name is the inverse of its UTC offset.
   return `Etc/GMT${offsetHours > 0 ? "-" : "+"}${Math.abs(offsetHours)}`;

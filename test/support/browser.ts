@@ -3,7 +3,7 @@ import { API_KEY, getAppUrl, PORTS } from "../../dev/ports";
 import { MIDDAY_TIMEZONE, type SeededUser } from "../../dev/seed/users";
 import { fetchTokens } from "./server";
 
-export const APP_URL = getAppUrl(PORTS.test);
+const APP_URL = getAppUrl(PORTS.test);
 
 /** A phone with a 24-hour clock and weeks that start on Monday. */
 export const PHONE_OPTIONS: BrowserContextOptions = {

@@ -28,7 +28,7 @@ export const fakeBackend = {
       operation: "set",
       path,
       documentId: record.id,
-      fields: { ...schema.parse(record) },
+      fields: { ...schema.parse(schema.encode(record)) },
       description: "",
     });
   },

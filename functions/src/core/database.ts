@@ -34,10 +34,7 @@ export function buildQuery<Fields>({
   return limit ? query.limit(limit) : query;
 }
 
-export function parseSnapshot<Fields>(
-  collection: Collection<Fields>,
-  snapshot: QuerySnapshot,
-): WithId<Fields>[] {
+function parseSnapshot<Fields>(collection: Collection<Fields>, snapshot: QuerySnapshot): WithId<Fields>[] {
   return snapshot.docs
     .map((document) => parseRecord(collection, document.id, document.data()))
     .filter((record) => record !== null);
@@ -94,8 +91,8 @@ export function setRecord<Fields extends object>(
   collection: Collection<Fields>,
   record: WithId<NoInfer<Fields>>,
 ): void {
-  // Parsing also removes `id` and any derived field.
-  writer.set(getReference(collection, record.id), collection.schema.parse(record));
+  // Encoding also validates, and removes `id` and any derived field.
+  writer.set(getReference(collection, record.id), collection.schema.encode(record) as object);
 }
 
 /** Replaces top-level fields of an existing document. */

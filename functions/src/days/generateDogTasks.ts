@@ -4,7 +4,7 @@ import { foldDay } from "@/domain/day/foldLogs";
 import { planTasks } from "@/domain/day/planTasks";
 import { countDay } from "@/domain/progress/dayCounts";
 import { queryLogs, queryTasks } from "@/domain/queries/day";
-import type { CountsByDate } from "@/domain/records/progress";
+import type { CountsByDate } from "@/domain/records/dayCounts";
 import { findRecord, listRecords, runTransaction, updateRecord } from "../core/database";
 import { readHistory, writeHistory } from "./history";
 import { readPlan } from "./readPlan";

@@ -2,8 +2,9 @@ import { isDeepStrictEqual } from "node:util";
 import { collections } from "@/domain/collections";
 import { getLocalDate } from "@/domain/dates";
 import { sliceCounts, summarizeHistory, type HistorySummary } from "@/domain/progress/streak";
-import type { BadgeCode, CountsByDate, Summary } from "@/domain/records/progress";
-import { listRecords, setRecord, updateRecord, type Transaction } from "../core/database";
+import type { CountsByDate } from "@/domain/records/dayCounts";
+import type { BadgeCode, Summary } from "@/domain/records/progress";
+import { listRecords, setRecord, type Transaction } from "../core/database";
 import { awardBadges } from "./badges";
 
 /** Reads the counts of every stored day, at the cost of one document per calendar year. */
@@ -41,8 +42,9 @@ export function writeHistory(
     setRecord(transaction, collections.yearHistories(summary.id), { id: year, countsByDate });
   }
   const historySummary = summarizeHistory(history, summary.joinedOn, getLocalDate(nowMs, summary.timezone));
-  if (!isDeepStrictEqual({ ...summary, ...historySummary }, summary)) {
-    updateRecord(transaction, collections.summaries, summary.id, historySummary);
+  const updatedSummary = { ...summary, ...historySummary };
+  if (!isDeepStrictEqual(updatedSummary, summary)) {
+    setRecord(transaction, collections.summaries, updatedSummary);
   }
   awardBadges(transaction, summary, listEarnedBadges(historySummary), nowMs);
 }

@@ -1,9 +1,18 @@
 import { DAY_MS } from "@/domain/dates";
-import type { CacheState } from "./cacheSlice";
+import type { CacheEntry, CacheState } from "./cacheSlice";
 
 const MAX_UNUSED_MS = 21 * DAY_MS;
 /** Android cannot read back an AsyncStorage entry above about 2 MB, and a character takes up to 3 bytes. */
 const MAX_PERSISTED_CHARACTERS = 600_000;
+
+/** Entries are immutable, so each is measured once. */
+const characterCounts = new WeakMap<CacheEntry, number>();
+
+function countCharacters(entry: CacheEntry): number {
+  const characterCount = characterCounts.get(entry) ?? JSON.stringify(entry).length;
+  characterCounts.set(entry, characterCount);
+  return characterCount;
+}
 
 /** Selects the most recently used offline entries that fit, so that storage and start-up time stay bounded. */
 export function selectPersistedEntries(entries: CacheState["entries"]): CacheState["entries"] {
@@ -14,7 +23,7 @@ export function selectPersistedEntries(entries: CacheState["entries"]): CacheSta
   const selected: CacheState["entries"] = {};
   let remainingCharacters = MAX_PERSISTED_CHARACTERS;
   for (const [key, entry] of candidates) {
-    const characterCount = key.length + JSON.stringify(entry).length;
+    const characterCount = key.length + countCharacters(entry);
     // Only per-day entries expire: a plan has to be there after any absence.
     const isExpired =
       latestUsedAt - entry.usedAt > MAX_UNUSED_MS && entry.target.where?.some(([field]) => field === "date");

@@ -9,7 +9,7 @@ import {
 } from "./dayItem";
 import { getWindowInterval, mergeIntervals, type Interval, type TimeWindow } from "./intervals";
 
-export const GAP_MIN = 10;
+const GAP_MIN = 10;
 
 function listBusyIntervals(items: DayItem[], window: TimeWindow): Interval[] {
   return mergeIntervals(listOverlappingItems(items, getWindowInterval(window)).map(getItemInterval));

@@ -10,7 +10,7 @@ export function getSlotKey({ sourceId, slotId }: SlotReference): string {
   return `${sourceId}_${slotId}`;
 }
 
-export function getTaskId(date: LocalDate, slot: SlotReference): string {
+function getTaskId(date: LocalDate, slot: SlotReference): string {
   return `${date}_${getSlotKey(slot)}`;
 }
 

@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from "../dates";
-import type { CountsByDate, Summary } from "../records/progress";
+import type { CountsByDate } from "../records/dayCounts";
+import type { Summary } from "../records/progress";
 import { sliceCounts } from "./streak";
 
 export type PracticeTotals = {

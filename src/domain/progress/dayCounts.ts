@@ -1,5 +1,5 @@
 import { isCompleted } from "../day/foldLogs";
-import type { DayCounts } from "../records/progress";
+import type { DayCounts } from "../records/dayCounts";
 import type { Task } from "../records/task";
 
 export function countDay(tasks: Task[], isRestDay: boolean): DayCounts {

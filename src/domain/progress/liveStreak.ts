@@ -1,5 +1,6 @@
 import type { LocalDate } from "../dates";
-import type { CountsByDate, Summary } from "../records/progress";
+import type { CountsByDate } from "../records/dayCounts";
+import type { Summary } from "../records/progress";
 import { computeStreak, sliceCounts } from "./streak";
 
 type StreakFields = Pick<Summary, "countsByDate" | "windowStart" | "streakBeforeWindow" | "joinedOn">;

@@ -4,7 +4,7 @@ import { buildAssignment, buildPlan, buildRoutineItem } from "../../../dev/seed/
 import { addDays, listDates } from "../dates";
 import { planTasks } from "../day/planTasks";
 import { EMPTY_SCHEDULE, type Plan } from "../records/plan";
-import type { CountsByDate, DayCounts } from "../records/progress";
+import type { CountsByDate, DayCounts } from "../records/dayCounts";
 import type { TaskStatus } from "../records/task";
 import { computeAdherence, formatAdherenceCounts, sumPractice } from "./adherence";
 import { countDay } from "./dayCounts";

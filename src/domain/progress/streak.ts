@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from "../dates";
-import type { CountsByDate, DayCounts, Summary } from "../records/progress";
+import type { CountsByDate, DayCounts } from "../records/dayCounts";
+import type { Summary } from "../records/progress";
 
 const STREAK_THRESHOLD_PERCENT = 80;
 /** The number of days of counts that a summary holds. */

@@ -1,5 +1,5 @@
 import { addDays, listDates, type LocalDate } from "../dates";
-import type { CountsByDate } from "../records/progress";
+import type { CountsByDate } from "../records/dayCounts";
 import { formatCount } from "../text";
 import { isStreakDay } from "./streak";
 

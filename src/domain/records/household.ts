@@ -40,7 +40,7 @@ export const householdSchema = z.object({
 });
 export type Household = WithId<z.infer<typeof householdSchema>>;
 
-export const availabilityWindowSchema = z
+const availabilityWindowSchema = z
   .object({ weekday: weekdaySchema, start: timeSchema, end: timeSchema })
   .refine((window) => window.start < window.end, {
     path: ["end"],

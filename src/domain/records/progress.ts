@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { countsByDateCodec } from "./dayCounts";
 import { dogAccessSchema } from "./dog";
 import {
   countSchema,
@@ -43,24 +44,8 @@ export const milestoneSchema = z.object({
 });
 export type Milestone = WithId<z.infer<typeof milestoneSchema>>;
 
-const dayCountsSchema = z.object({
-  taskCount: countSchema,
-  /** Done or partial. */
-  completedCount: countSchema,
-  /** Done, partial or skipped. */
-  loggedCount: countSchema,
-  exerciseCount: countSchema,
-  completedExerciseCount: countSchema,
-  pendingExerciseCount: countSchema,
-  isRestDay: z.boolean(),
-});
-export type DayCounts = z.infer<typeof dayCountsSchema>;
-
-const countsByDateSchema = z.record(z.string(), dayCountsSchema);
-export type CountsByDate = z.infer<typeof countsByDateSchema>;
-
 /** One document per calendar year, from which the server recomputes streaks. */
-export const yearHistorySchema = z.object({ countsByDate: countsByDateSchema });
+export const yearHistorySchema = z.object({ countsByDate: countsByDateCodec });
 
 const flagSchema = z.object({ id: idSchema, createdAt: epochMsSchema });
 
@@ -69,7 +54,7 @@ export const summarySchema = z.object({
   ...dogAccessSchema.shape,
   dogName: z.string(),
   /** The most recent days, from `windowStart`. Days before `joinedOn` are absent. */
-  countsByDate: countsByDateSchema,
+  countsByDate: countsByDateCodec,
   windowStart: dateSchema,
   /** The streak at the end of the day before `windowStart`. */
   streakBeforeWindow: countSchema,

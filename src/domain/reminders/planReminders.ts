@@ -9,7 +9,7 @@ import type { Plan } from "../records/plan";
 import type { Log, Task, TaskKind } from "../records/task";
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_UPCOMING_REMINDER_COUNT = 60;
+const MAX_UPCOMING_REMINDER_COUNT = 60;
 const WINDOW_DAYS = 7;
 /** Longer than a month, so that a monthly dose has its reminder even if the app stays closed until then. */
 const INFREQUENT_MEDICATION_WINDOW_DAYS = 35;

@@ -13,7 +13,7 @@ import { useCurrentUser } from "../account/CurrentUserContext";
 import { useMemberDogs } from "./useMemberDogs";
 
 /** A dog that the user is a member or the trainer of. A member's dog costs no extra read. */
-export function useDog(dogId: string): QueryResult<Dog | null> {
+function useDog(dogId: string): QueryResult<Dog | null> {
   const memberDogs = useMemberDogs();
   const memberDog = memberDogs.data.find((dog) => dog.id === dogId);
   const clientDog = useDocument(

@@ -9,7 +9,7 @@ import { collections } from "@/domain/collections";
 import type { LocalDate } from "@/domain/dates";
 import { countDay } from "@/domain/progress/dayCounts";
 import type { Dog } from "@/domain/records/dog";
-import type { DayCounts } from "@/domain/records/progress";
+import type { DayCounts } from "@/domain/records/dayCounts";
 import { BadgeCelebration } from "../progress/BadgeCelebration";
 import type { Day } from "../tasks/useDays";
 import { useLiveStreak } from "./useLiveStreak";
