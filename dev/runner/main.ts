@@ -83,7 +83,8 @@ async function runDevStack(): Promise<void> {
       "--scheme",
       "treatpouch",
     ],
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_TYPESCRIPT_SETUP: "1", BROWSER: "none" },
+    // Metro cannot serve a lazy chunk from outside dev/, so the dev bundle is one file.
+    env: { EXPO_NO_METRO_LAZY: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_TYPESCRIPT_SETUP: "1", BROWSER: "none" },
     logFile: path.join(BUILD_DIRECTORY, "expo.log"),
     readyPattern: /Waiting on/,
   });

@@ -94,7 +94,7 @@ test("a new trainer's plan becomes a family's shared day, and its adherence come
   await signUpAs(helperPage, "Priya Nair");
   await getButton(helperPage, "Log Breakfast").click();
   await setOnline(helperPage, false);
-  await getButton(helperPage, "Log Fluoxetine 20 mg").click();
+  await getButton(helperPage, "Log Fluoxetine").click();
   await setOnline(helperPage, true);
 
   await getButton(ownerPage, "Back").click();

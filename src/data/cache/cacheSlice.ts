@@ -44,7 +44,8 @@ export const cacheSlice = createSlice({
     receiveRecords(state, { payload }: KeyedAction<{ records: CachedRecord[]; nowMs: number }>) {
       const { key, records, nowMs } = payload;
       const entry = state.entries[key];
-      if (entry) Object.assign(entry, { records, syncedAt: nowMs, usedAt: nowMs });
+      // Immer walks every new object unless its container is already frozen.
+      if (entry) Object.assign(entry, { records: Object.freeze(records), syncedAt: nowMs, usedAt: nowMs });
       state.connections[key] = "live";
     },
     interruptConnection(

@@ -46,8 +46,9 @@ export function DogRoute({ title, access = "anyone", children: renderScreen }: D
   const isOnline = useIsOnline();
   if (dog && ACCESS_CHECKS[access](dog, userId)) return renderScreen(dog);
   const isUnavailable = status === "ready" || (status === "failed" && isOnline);
+  // The key keeps React from reusing this Screen, and its scroll view, for the loaded one.
   return (
-    <Screen title={title}>
+    <Screen key="fallback" title={title}>
       {isUnavailable ? (
         <EmptyState
           icon="dog"
