@@ -1,7 +1,7 @@
 import { collections } from "@/domain/collections";
 import { starterElements } from "@/domain/methodology/starterLibrary";
 import type { MethodElement } from "@/domain/records/element";
-import { commitWrites, setRecord } from "../../functions/src/core/database";
+import { seedRecords } from "../seed/plans";
 
 export function getStarterElement(title: string): MethodElement {
   const element = starterElements.find((candidate) => candidate.title === title);
@@ -10,9 +10,6 @@ export function getStarterElement(title: string): MethodElement {
 }
 
 export function seedStarterLibrary(userId: string): Promise<void> {
-  return commitWrites((writer) =>
-    starterElements.forEach((element, index) =>
-      setRecord(writer, collections.elements(userId), { ...element, updatedAt: Date.now() - index }),
-    ),
-  );
+  const elements = starterElements.map((element, index) => ({ ...element, updatedAt: Date.now() - index }));
+  return seedRecords(collections.elements(userId), elements);
 }

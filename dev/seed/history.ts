@@ -8,9 +8,10 @@ import { countDay } from "@/domain/progress/dayCounts";
 import type { Dog } from "@/domain/records/dog";
 import type { CountsByDate } from "@/domain/records/dayCounts";
 import type { Log, LogInput, Task } from "@/domain/records/task";
-import { commitWrites, getRecord, runTransaction, setRecord } from "../../functions/src/core/database";
+import { getRecord, runTransaction } from "../../functions/src/core/database";
 import { readHistory, writeHistory } from "../../functions/src/days/history";
 import { readPlan } from "../../functions/src/days/readPlan";
+import { seedRecords } from "./plans";
 import type { SeededUser } from "./users";
 
 /** Returns who logged `task` and how, or null to leave it pending. `daysAgo` is 0 for today. */
@@ -45,15 +46,13 @@ export async function seedHistory(dog: Dog, chooseLog: ChooseLog): Promise<Log[]
     allTasks.push(...tasks);
     allLogs.push(...logs);
   }
-  await commitWrites((writer) =>
-    allTasks.forEach((task) => setRecord(writer, collections.tasks(dog.id), task)),
-  );
+  await seedRecords(collections.tasks(dog.id), allTasks);
   await runTransaction(async (transaction) => {
     const summary = await getRecord(collections.summaries, dog.id, transaction);
     const storedHistory = await readHistory(dog.id, transaction);
     writeHistory(transaction, { summary, storedHistory, recountedDays, nowMs: Date.now() });
   });
   // Logs go last, so that their triggers find nothing to change and do not contend with the writes above.
-  await commitWrites((writer) => allLogs.forEach((log) => setRecord(writer, collections.logs(dog.id), log)));
+  await seedRecords(collections.logs(dog.id), allLogs);
   return allLogs;
 }

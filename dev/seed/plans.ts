@@ -17,6 +17,19 @@ export async function seedRecord<Fields extends object>(
   return record;
 }
 
+const RECORDS_PER_BATCH = 500;
+
+/** Writes in batches, because one request is limited in size. */
+export async function seedRecords<Fields extends object>(
+  collection: Collection<Fields>,
+  records: WithId<NoInfer<Fields>>[],
+): Promise<void> {
+  for (let start = 0; start < records.length; start += RECORDS_PER_BATCH) {
+    const batch = records.slice(start, start + RECORDS_PER_BATCH);
+    await commitWrites((writer) => batch.forEach((record) => setRecord(writer, collection, record)));
+  }
+}
+
 /** Defaults to a daily breakfast at 07:30 that starts on the day the dog was added. */
 export function seedRoutineItem(
   dog: Dog,
