@@ -53,7 +53,7 @@ export function startBackgroundProcess({
   }
   process.once("exit", killGroup);
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     const timer = setTimeout(killGroup, STOP_TIMEOUT_MS);
     child.kill("SIGINT");
     await exited;
@@ -61,7 +61,7 @@ export function startBackgroundProcess({
     killGroup();
   }
 
-  return { ready, exited, stop };
+  return { ready, exited, stop: stopProcess };
 }
 
 /** Calls `shutDown` once, however many interrupt or termination signals arrive. */

@@ -9,7 +9,7 @@ import { createOutbox, type Outbox } from "./outbox/outbox";
 import { openPersistedStore, type PersistedStore } from "./store";
 
 /** The signed-in account's store, listeners and outbox. */
-export type AccountData = PersistedStore & { listeners: ListenerRegistry; outbox: Outbox; close: () => void };
+export type AccountData = PersistedStore & { listeners: ListenerRegistry; outbox: Outbox; stopSync: () => void };
 
 let activeData: AccountData | null = null;
 
@@ -46,19 +46,19 @@ export async function openAccountData(userId: string): Promise<void> {
     else void persistedStore.persistor.flush();
   });
 
-  function close(): void {
+  function stopSync(): void {
     stopWatchingConnectivity();
     appStateSubscription.remove();
     outbox.stop();
     listeners.closeAll();
   }
 
-  activeData = { ...persistedStore, listeners, outbox, close };
+  activeData = { ...persistedStore, listeners, outbox, stopSync };
   void applyConnectivity();
 }
 
 export function closeAccountData(): void {
-  activeData?.close();
+  activeData?.stopSync();
   activeData = null;
 }
 

@@ -57,12 +57,12 @@ export async function openPersistedStore(userId: string, storage: KeyValueStorag
     const loadingPersistor = persistStore(store, null, () => resolve(loadingPersistor));
   });
 
-  async function erase(sliceName = ""): Promise<void> {
+  async function eraseSavedState(sliceName = ""): Promise<void> {
     persistor.pause();
     await persistor.flush();
     const keys = await listKeysWithPrefix(storage, keyPrefix + sliceName);
     await Promise.all(keys.map((key) => storage.removeItem(key)));
   }
 
-  return { store, persistor, isWriteSaved: outboxStorage.isSaved, erase };
+  return { store, persistor, isWriteSaved: outboxStorage.isSaved, erase: eraseSavedState };
 }

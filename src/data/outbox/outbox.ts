@@ -61,13 +61,13 @@ export function createOutbox(
       }
     } catch {
       failureCount += 1;
-      retryTimer = setTimeout(flush, getBackoffDelayMs(failureCount));
+      retryTimer = setTimeout(flushQueue, getBackoffDelayMs(failureCount));
     } finally {
       isSending = false;
     }
   }
 
-  function flush(): void {
+  function flushQueue(): void {
     clearTimeout(retryTimer);
     if (!isSending) void sendQueuedWrites();
   }
@@ -79,13 +79,13 @@ export function createOutbox(
       const isQueued = store.getState().outbox.writes.some(({ id }) => id === write.id);
       const hasSaveFailed = isQueued && !isWriteSaved(write.id);
       if (hasSaveFailed) store.dispatch(actions.removeWrite(write.id));
-      flush();
+      flushQueue();
       if (hasSaveFailed) throw new AppError("storageFailed");
     },
-    flush,
+    flush: flushQueue,
     retryRefused(writeId) {
       store.dispatch(actions.setRefused({ writeId, isRefused: false }));
-      flush();
+      flushQueue();
     },
     discardRefused: (writeId) => store.dispatch(actions.removeWrite(writeId)),
     async waitUntilDrained(timeoutMs) {

@@ -28,7 +28,7 @@ export function useAction<Args extends unknown[]>(
   // Two taps can arrive before React renders the busy state.
   const isRunningRef = useRef(false);
 
-  async function run(...args: Args): Promise<boolean> {
+  async function runAction(...args: Args): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -44,7 +44,7 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isRunning, error };
+  return { run: runAction, isRunning, error };
 }
 
 /** Reports the failure of a one-tap write that has no form around it: `saveRecord(…).catch(showErrorToast)`. */
