@@ -17,6 +17,6 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createPlatformProject),
-  maxWorkers: 2,
+  maxWorkers: "75%",
   testTimeout: 120_000,
 };

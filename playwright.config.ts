@@ -11,7 +11,7 @@ export default defineConfig({
   tsconfig: "tsconfig.json",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: "75%",
   retries: 0,
   reporter: "list",
   timeout: 120_000,

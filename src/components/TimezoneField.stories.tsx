@@ -5,5 +5,9 @@ import { TimezoneField } from "./TimezoneField";
 export default { title: "Shared/TimezoneField" };
 
 export function Default(): ReactElement {
-  return <StoryState initialValue="Europe/London">{(input) => <TimezoneField label="Time zone" {...input} />}</StoryState>;
+  return (
+    <StoryState initialValue="Europe/London">
+      {(input) => <TimezoneField label="Time zone" {...input} />}
+    </StoryState>
+  );
 }
