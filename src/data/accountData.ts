@@ -9,7 +9,11 @@ import { createOutbox, type Outbox } from "./outbox/outbox";
 import { openPersistedStore, type PersistedStore } from "./store";
 
 /** The signed-in account's store, listeners and outbox. */
-export type AccountData = PersistedStore & { listeners: ListenerRegistry; outbox: Outbox; stopSync: () => void };
+export type AccountData = PersistedStore & {
+  listeners: ListenerRegistry;
+  outbox: Outbox;
+  stopSync: () => void;
+};
 
 let activeData: AccountData | null = null;
 

@@ -10,7 +10,7 @@ import {
   type Query,
 } from "firebase/firestore";
 import type { z } from "zod";
-import { parseRecord } from "@/domain/collections";
+import { parseRecord, type Collection } from "@/domain/collections";
 import { getFirebase } from "../firebase";
 import type { ListenerObserver } from "./listenerRegistry";
 import type { CachedRecord, Target } from "./target";
@@ -27,32 +27,37 @@ function buildQuery(target: Target): Query {
   );
 }
 
-/**
- * Listens to `target` and returns the function that stops. The SDK's cache is empty after a cold start, so
- * a snapshot from it reports a disconnect and never replaces stored records.
- */
-export function startFirestoreListener(
-  target: Target,
-  schema: z.ZodType<object>,
+function reportError(error: FirestoreError, observer: ListenerObserver): void {
+  observer.onError({ isPermissionDenied: error.code === "permission-denied" });
+}
+
+function listenToDocument(
+  source: Collection<object>,
+  documentId: string,
   observer: ListenerObserver,
 ): () => void {
-  const source = { path: target.path, schema };
-  const reportError = (error: FirestoreError): void =>
-    observer.onError({ isPermissionDenied: error.code === "permission-denied" });
+  let hasExisted = false;
+  let stopListening = onSnapshot(
+    doc(getFirebase().firestore, source.path, documentId),
+    LISTEN_OPTIONS,
+    (snapshot) => {
+      if (snapshot.metadata.fromCache) return observer.onDisconnect();
+      if (hasExisted && !snapshot.exists()) {
+        // A new listener confirms the deletion, so that a stale snapshot cannot hide a document just saved.
+        stopListening();
+        stopListening = listenToDocument(source, documentId, observer);
+        return;
+      }
+      hasExisted = snapshot.exists();
+      const record = hasExisted ? parseRecord(source, documentId, snapshot.data()) : null;
+      observer.onRecords(record ? [record] : []);
+    },
+    (error) => reportError(error, observer),
+  );
+  return () => stopListening();
+}
 
-  if (target.documentId !== undefined) {
-    return onSnapshot(
-      doc(getFirebase().firestore, target.path, target.documentId),
-      LISTEN_OPTIONS,
-      (snapshot) => {
-        if (snapshot.metadata.fromCache) return observer.onDisconnect();
-        const record = snapshot.exists() ? parseRecord(source, snapshot.id, snapshot.data()) : null;
-        observer.onRecords(record ? [record] : []);
-      },
-      reportError,
-    );
-  }
-
+function listenToQuery(source: Collection<object>, target: Target, observer: ListenerObserver): () => void {
   // Unchanged documents keep their object identity, so memoized rows skip rendering.
   const recordsById = new Map<string, CachedRecord | null>();
   let isLive = false;
@@ -71,6 +76,21 @@ export function startFirestoreListener(
       else if (!wasLive || changes.length > 0)
         observer.onRecords(snapshot.docs.flatMap(({ id }) => recordsById.get(id) ?? []));
     },
-    reportError,
+    (error) => reportError(error, observer),
   );
+}
+
+/**
+ * Listens to `target` and returns the function that stops. The SDK's cache is empty after a cold start, so
+ * a snapshot from it reports a disconnect and never replaces stored records.
+ */
+export function startFirestoreListener(
+  target: Target,
+  schema: z.ZodType<object>,
+  observer: ListenerObserver,
+): () => void {
+  const source = { path: target.path, schema };
+  return target.documentId === undefined
+    ? listenToQuery(source, target, observer)
+    : listenToDocument(source, target.documentId, observer);
 }
