@@ -17,6 +17,6 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createPlatformProject),
-  maxWorkers: "75%",
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -11,7 +11,8 @@ export default defineConfig({
   tsconfig: "tsconfig.json",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "75%",
+  // Workers share one set of emulators, and a CI machine can have as few as two cores.
+  workers: process.env.CI ? 1 : 2,
   retries: 0,
   reporter: "list",
   timeout: 120_000,

@@ -1,17 +1,15 @@
 import { useSyncExternalStore } from "react";
 import { Appearance } from "react-native";
+import { createObservable } from "@/domain/observable";
 import { palettes, type Palette } from "./colors";
 
-function subscribeToColorScheme(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// One subscription for the whole app: in Chromium, reading the media query during a render can suppress its event.
+const currentColorScheme = createObservable(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => currentColorScheme.setValue(colorScheme));
 
-/** Unlike react-native-web's `useColorScheme`, this sees a change between the first render and its effects. */
 export function useColorSchemeName(): "light" | "dark" {
-  return useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme) === "dark"
-    ? "dark"
-    : "light";
+  const colorScheme = useSyncExternalStore(currentColorScheme.subscribe, currentColorScheme.getValue);
+  return colorScheme === "dark" ? "dark" : "light";
 }
 
 /** Color values for props that cannot take a class name, such as SVG fills. */

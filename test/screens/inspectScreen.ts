@@ -2,6 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { expect, test } from "../e2e/fixtures";
 
+const RESIZE_WAIT_MS = 300;
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 1280, height: 812 },
@@ -12,7 +13,7 @@ export const LONG_PERSON_NAME = "Maximiliana Featherstonehaugh-Oyelaran";
 export const LONG_DOG_NAME = "Sir Reginald Wigglesworth the Third";
 export const LONG_TITLE = "Settle on the mat while visitors come through the front door and sit down";
 
-/** A resize or a color scheme change takes one frame to reach React and another to paint. */
+/** A color scheme change takes one frame to reach React and another to paint. */
 function waitForPaint(page: Page) {
   return page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
@@ -22,7 +23,8 @@ function waitForPaint(page: Page) {
 async function saveScreenshots(page: Page, name: string, colorScheme: string) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    await waitForPaint(page);
+    // A sortable list measures its rows again, on a timer, after a resize.
+    await page.waitForTimeout(RESIZE_WAIT_MS);
     await page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
   }
 }

@@ -8,8 +8,8 @@ export type FieldLabels = { label: string; hint?: string; error?: string };
 export type InputProps<Value> = FieldLabels & { value: Value; onChange: (value: Value) => void };
 
 export function getInputBoxClasses(isFocused: boolean, error: string | undefined): string {
-  const idleBorder = error ? "border-danger" : "border-well";
-  return `min-h-field flex-row items-center rounded-field border-2 bg-well ${isFocused ? "border-action" : idleBorder}`;
+  const validBorder = isFocused ? "border-action" : "border-well";
+  return `min-h-field flex-row items-center rounded-field border-2 bg-well ${error ? "border-danger" : validBorder}`;
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {

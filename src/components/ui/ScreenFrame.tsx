@@ -1,5 +1,6 @@
 import {
   use,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -10,7 +11,10 @@ import { View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@/theme/dimensions";
 import { KeyboardFooter, KeyboardScrollView } from "./keyboard";
-import { ShellContext } from "./ShellContext";
+import { IsScreenFocusedContext, ShellContext } from "./ShellContext";
+import { toastClearance } from "./Toast";
+
+const TAB_BAR_HEIGHT = 68;
 
 /** For a screen that brings its own FlatList or ScrollView: pass it as `contentContainerStyle`. */
 export const SCREEN_CONTENT_STYLE = { paddingHorizontal: spacing[16], paddingBottom: spacing[24] };
@@ -40,6 +44,12 @@ export function ScreenFrame({
   const { banner } = use(ShellContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isFocused = use(IsScreenFocusedContext);
+  const bottomBarsHeight = (footer ? footerHeight : 0) + (isAboveTabBar ? TAB_BAR_HEIGHT : 0);
+  useEffect(() => {
+    if (isFocused) toastClearance.setValue(bottomBarsHeight);
+  }, [isFocused, bottomBarsHeight]);
+
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
       <View className="w-full max-w-column flex-1 self-center">

@@ -23,7 +23,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactElem
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
-              className="flex-1 items-center gap-2 py-8 active:opacity-60"
+              className="flex-auto items-center gap-2 px-4 py-8 active:opacity-60"
             >
               <View
                 className={`h-32 w-tab items-center justify-center rounded-button ${isSelected ? "bg-tint" : "bg-page"}`}

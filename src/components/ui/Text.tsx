@@ -17,6 +17,7 @@ const VARIANT_CLASSES: Record<TextVariant, string> = {
 const COLOR_CLASSES = {
   text: "text-text",
   soft: "text-soft",
+  page: "text-page",
   faint: "text-faint",
   action: "text-action",
   "on-action": "text-on-action",

@@ -2,13 +2,15 @@ import { useEffect, useSyncExternalStore, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createObservable } from "@/domain/observable";
+import { spacing } from "@/theme/dimensions";
 import { Button } from "./Button";
 import { Text } from "./Text";
 
 const VISIBLE_MS = 4_000;
 const VISIBLE_WITH_ACTION_MS = 7_000;
-/** Clears the tab bar and a pinned footer of one button. */
-const BOTTOM_OFFSET = 80;
+
+/** The height of the focused screen's tab bar and pinned footer, above which the toast floats. */
+export const toastClearance = createObservable(0);
 
 type Toast = { message: string; action?: { label: string; onPress: () => void } };
 
@@ -26,6 +28,7 @@ export function hideToast(): void {
 
 export function ToastHost(): ReactElement | null {
   const toast = useSyncExternalStore(currentToast.subscribe, currentToast.getValue);
+  const clearance = useSyncExternalStore(toastClearance.subscribe, toastClearance.getValue);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -39,13 +42,13 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       className="absolute w-full max-w-column self-center px-16"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? "auto" : "none" }}
+      style={{ bottom: insets.bottom + clearance + spacing[8], pointerEvents: action ? "auto" : "none" }}
     >
       <View
         role="status"
-        className="min-h-field flex-row items-center gap-8 rounded-button bg-hero p-4 pl-16"
+        className="min-h-field flex-row items-center gap-8 rounded-button bg-soft p-4 pl-16"
       >
-        <Text variant="label" color="on-hero" numberOfLines={3} className="flex-1 py-8">
+        <Text variant="label" color="page" numberOfLines={3} className="flex-1 py-8">
           {message}
         </Text>
         {action && (

@@ -55,7 +55,7 @@ function CalendarLinkSettings({ initialUrl }: { initialUrl: string | null }): Re
     >
       <Card tone="hero">
         <Heading variant="title" color="spark">
-          The plan, next to your own
+          The plan in your calendar
         </Heading>
         <Text color="on-hero">The next 7 days for every dog you own or help with.</Text>
       </Card>

@@ -29,6 +29,12 @@ export function MergeQuestion({ arrivingDog, ownDogs, merges, onChange }: MergeQ
 
   return (
     <Section title={question} hasBand={false}>
+      {currentTrainerName && currentTrainerName !== arrivingDog.trainerName ? (
+        <Banner
+          tone="caution"
+          message={`A dog has one trainer at a time, so ${arrivingDog.trainerName} will take over from ${currentTrainerName}.`}
+        />
+      ) : null}
       <View role="radiogroup" aria-label={question}>
         {ownDogs.map((dog) => (
           <Row
@@ -49,12 +55,6 @@ export function MergeQuestion({ arrivingDog, ownDogs, merges, onChange }: MergeQ
           onPress={() => onChange(otherMerges)}
         />
       </View>
-      {currentTrainerName && currentTrainerName !== arrivingDog.trainerName ? (
-        <Banner
-          tone="caution"
-          message={`A dog has one trainer at a time, so ${arrivingDog.trainerName} will take over from ${currentTrainerName}.`}
-        />
-      ) : null}
     </Section>
   );
 }

@@ -47,7 +47,7 @@ function SelfTrainingRows({ dog }: { dog: Dog }): ReactElement {
       />
       <Row
         icon="book-open-variant"
-        title="My library"
+        title="Your methodology"
         subtitle="Starter exercises and your own"
         onPress={() => router.push(routes.library)}
       />

@@ -18,7 +18,7 @@ const REMINDER_OPTIONS: { kind: TaskKind; label: string }[] = [
   { kind: "meal", label: "Meals" },
   { kind: "walk", label: "Walks" },
   { kind: "exercise", label: "Exercises" },
-  { kind: "management", label: "Around the home" },
+  { kind: "management", label: "Reminders at home" },
   { kind: "custom", label: "Other tasks" },
 ];
 

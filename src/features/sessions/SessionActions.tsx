@@ -53,7 +53,7 @@ function CancelSheet({ session, onClose }: SheetProps): ReactElement {
   return (
     <ConfirmSheet
       title="Cancel this session?"
-      message="A family that expects it is told in the app. Any draft or voice note is discarded, and typed notes stay."
+      message="If the family is expecting it, we tell them in the app. Any draft or voice note is discarded, and typed notes stay."
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep it"
       isDestructive
