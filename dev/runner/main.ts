@@ -84,7 +84,13 @@ async function runDevStack(): Promise<void> {
       "treatpouch",
     ],
     // Metro cannot serve a lazy chunk from outside dev/, so the dev bundle is one file.
-    env: { EXPO_NO_METRO_LAZY: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_TYPESCRIPT_SETUP: "1", BROWSER: "none" },
+    env: {
+      EXPO_NO_METRO_LAZY: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
+      BROWSER: "none",
+    },
     logFile: path.join(BUILD_DIRECTORY, "expo.log"),
     readyPattern: /Waiting on/,
   });

@@ -56,7 +56,13 @@ async function reconcileSession(connection: Connection, sessionId: string): Prom
   if (!session || !account) return;
 
   const hasSessionChanged = session.updatedAt !== syncedVersion;
-  const action = chooseSyncAction({ session, event, hasSessionChanged, hasOpenDraft: isDraftOpen(draft), planTier: account.planTier });
+  const action = chooseSyncAction({
+    session,
+    event,
+    hasSessionChanged,
+    hasOpenDraft: isDraftOpen(draft),
+    planTier: account.planTier,
+  });
   let sessionUpdatedAt = session.updatedAt;
   switch (action.type) {
     case "createEvent":

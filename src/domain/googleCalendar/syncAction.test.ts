@@ -20,7 +20,14 @@ const movedEvent = { ...event, times: movedTimes };
 const deletedEvent = { ...event, isDeleted: true, times: null };
 
 function chooseAction(overrides: Partial<Parameters<typeof chooseSyncAction>[0]>) {
-  return chooseSyncAction({ session, event, hasSessionChanged: false, hasOpenDraft: false, planTier: "pro", ...overrides });
+  return chooseSyncAction({
+    session,
+    event,
+    hasSessionChanged: false,
+    hasOpenDraft: false,
+    planTier: "pro",
+    ...overrides,
+  });
 }
 
 test("a session without an event gets one", () => {

@@ -54,7 +54,13 @@ function chooseMoveAction(sessionId: string, event: CalendarEvent, planTier: Pla
 }
 
 /** Chooses what makes a session and its event agree. When both changed the session wins: the family knows its time. */
-export function chooseSyncAction({ session, event, hasSessionChanged, hasOpenDraft, planTier }: SyncState): SyncAction {
+export function chooseSyncAction({
+  session,
+  event,
+  hasSessionChanged,
+  hasOpenDraft,
+  planTier,
+}: SyncState): SyncAction {
   if (!event) return { type: session.status === "cancelled" ? "none" : "createEvent" };
   if (matchesEvent(session, event)) return { type: "none" };
   if (session.status === "cancelled") return { type: "deleteEvent", event };

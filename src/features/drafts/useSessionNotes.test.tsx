@@ -14,13 +14,11 @@ test("text typed before another device's notes have loaded is appended to them",
   act(() => result.current.setValue("Typed offline."));
   act(() => result.current.flush());
 
-  jest
-    .mocked(useDocument)
-    .mockReturnValue({
-      data: { id: "session1", text: "From the tablet." },
-      status: "ready",
-      staleSince: null,
-    });
+  jest.mocked(useDocument).mockReturnValue({
+    data: { id: "session1", text: "From the tablet." },
+    status: "ready",
+    staleSince: null,
+  });
   await act(async () => rerender({}));
 
   expect(jest.mocked(saveRecord).mock.calls.map(([, record]) => record.text)).toEqual([
