@@ -92,3 +92,16 @@ test("evicting a dog drops the records beneath it", async () => {
   registry.evictDocument("dogs/biscuit");
   expect(getResult().records).toEqual([]);
 });
+
+test("a recheck restarts only the listener of a missing document", async () => {
+  const { registry, subscription, observers } = await subscribeWithOneRecord();
+  const startListener = vi.fn(() => vi.fn());
+  registry.subscribe({
+    ...subscription,
+    key: "account",
+    target: { path: "accounts", documentId: "sam" },
+    startListener,
+  });
+  registry.recheckMissingDocuments();
+  expect([observers.length, startListener.mock.calls.length]).toEqual([1, 2]);
+});

@@ -28,6 +28,8 @@ export type ListenerRegistry = {
   /** Drops the cached copy of a document and of everything beneath it. */
   evictDocument: (documentPath: string) => void;
   retryFailed: () => void;
+  /** Restarts each listener whose document was last reported as missing. */
+  recheckMissingDocuments: () => void;
   closeAll: () => void;
 };
 
@@ -97,6 +99,10 @@ export function createListenerRegistry(store: AccountStore): ListenerRegistry {
     return store.getState().cache.connections[listener.subscription.key] === "failed";
   }
 
+  function isDocumentMissing({ subscription: { key, target } }: Listener): boolean {
+    return target.documentId !== undefined && store.getState().cache.entries[key]?.records.length === 0;
+  }
+
   function releaseListener(listener: Listener): void {
     listener.subscriberCount -= 1;
     if (listener.subscriberCount > 0 || !listeners.has(listener.subscription.key)) return;
@@ -130,6 +136,7 @@ export function createListenerRegistry(store: AccountStore): ListenerRegistry {
       }
     },
     retryFailed: () => [...listeners.values()].filter(hasFailed).forEach(restartListener),
+    recheckMissingDocuments: () => [...listeners.values()].filter(isDocumentMissing).forEach(restartListener),
     closeAll: () => listeners.forEach(closeListener),
   };
 }
