@@ -16,11 +16,13 @@ import {
   commitWrites,
   deleteRecord,
   getRecord,
+  getReference,
   listRecords,
   updateRecord,
 } from "../../functions/src/core/database";
 import { foldStoredTask } from "../../functions/src/days/foldStoredTask";
 import { generateDogTasks } from "../../functions/src/days/generateDogTasks";
+import { sweepDogs } from "../../functions/src/days/sweepDogs";
 
 function listTasks(dog: Dog, dayOffset = 0) {
   return listRecords(queryTasks(dog.id, getDogDate(dog, dayOffset)));
@@ -28,6 +30,11 @@ function listTasks(dog: Dog, dayOffset = 0) {
 
 function getSummary(dog: Dog) {
   return getRecord(collections.summaries, dog.id);
+}
+
+function markSweepOverdue(dog: Dog) {
+  const fields = { generatedThrough: getDogDate(dog, -1), nextSweepAt: Date.now() - 1 };
+  return commitWrites((writer) => updateRecord(writer, collections.summaries, dog.id, fields));
 }
 
 async function getStreak(dog: Dog) {
@@ -62,7 +69,7 @@ test("a plan change stores today's tasks", async () => {
 test("regenerating keeps a logged task whose plan item was deleted", async () => {
   const { dog, item } = await seedLoggedBreakfast();
   await commitWrites((writer) => deleteRecord(writer, collections.routineItems(dog.id), item.id));
-  await generateDogTasks(dog.id, Date.now());
+  await generateDogTasks([dog.id], Date.now());
   expect(await listTasks(dog)).toMatchObject([{ title: "Breakfast", status: "done" }]);
 });
 
@@ -107,21 +114,44 @@ test("case 13: raising the frequency leaves the past seven days at 100%", async 
 test("generation fills in the days that were missed", async () => {
   const { dog } = await seedFamily();
   await seedRoutineItem(dog);
-  await generateDogTasks(dog.id, Date.now() + 3 * DAY_MS);
+  await generateDogTasks([dog.id], Date.now() + 3 * DAY_MS);
   const tasks = await listRecords(queryTasks(dog.id, getDogDate(dog, 1), getDogDate(dog, 9)));
   expect(tasks.map((task) => task.date)).toEqual([1, 2, 3].map((dayOffset) => getDogDate(dog, dayOffset)));
 });
 
 test("generateDailyTasks advances a dog whose day has turned", async () => {
   const { dog } = await seedFamily();
-  const overdueFields = { generatedThrough: getDogDate(dog, -1), nextSweepAt: Date.now() - 1 };
-  await commitWrites((writer) => updateRecord(writer, collections.summaries, dog.id, overdueFields));
+  await markSweepOverdue(dog);
 
   await runScheduledFunction("generateDailyTasks");
 
   const summary = await getSummary(dog);
   expect(summary.generatedThrough).toBe(getDogDate(dog));
   expect(summary.nextSweepAt).toBeGreaterThan(Date.now());
+});
+
+test("a dog whose tasks cannot be generated does not block the other dogs of its batch", async () => {
+  const { dog: failingDog } = await seedFamily();
+  const { dog } = await seedFamily();
+  await getReference(collections.yearHistories(failingDog.id), "2026").set({ countsByDate: "invalid JSON" });
+  await markSweepOverdue(failingDog);
+  await markSweepOverdue(dog);
+
+  await sweepDogs(Date.now());
+
+  expect((await getSummary(dog)).generatedThrough).toBe(getDogDate(dog));
+});
+
+test("a day that is stored a second time, as after a time zone change, loses a deleted item's task", async () => {
+  const { dog } = await seedFamily();
+  const item = await seedRoutineItem(dog);
+  await generateDogTasks([dog.id], Date.now() + DAY_MS);
+  await commitWrites((writer) => deleteRecord(writer, collections.routineItems(dog.id), item.id));
+  await generateDogTasks([dog.id], Date.now());
+
+  await generateDogTasks([dog.id], Date.now() + DAY_MS);
+
+  expect(await listTasks(dog, 1)).toEqual([]);
 });
 
 test("renaming a dog renames its summary", async () => {

@@ -137,9 +137,9 @@ test("deleting a dog removes it from its helper's list", async () => {
 test("deleting a dog keeps its stored tasks and generates no more", async () => {
   const { owner, dog } = await seedFamily();
   await seedRoutineItem(dog);
-  await generateDogTasks(dog.id, Date.now());
+  await generateDogTasks([dog.id], Date.now());
   await callAs(owner, archiveDogCallable, { dogId: dog.id });
-  await generateDogTasks(dog.id, Date.now() + DAY_MS);
+  await generateDogTasks([dog.id], Date.now() + DAY_MS);
 
   expect(await listRecords(queryTasks(dog.id, getDogDate(dog), getDogDate(dog, 1)))).toMatchObject([
     { date: getDogDate(dog) },
@@ -157,7 +157,7 @@ test("case 16: the 20 doses of a ten-day course stay in the history after it end
   const { owner, dog } = await seedFamily({ ageDays: 10 });
   await seedRoutineItem(dog, { kind: "medication", times: ["08:00", "20:00"], endDate: getDogDate(dog, -1) });
   await seedHistory(dog, (_, daysAgo) => (daysAgo === 1 ? { by: owner } : null));
-  await generateDogTasks(dog.id, Date.now());
+  await generateDogTasks([dog.id], Date.now());
 
   expect(await listRecords(queryTasks(dog.id, getDogDate(dog, -10), getDogDate(dog, -1)))).toHaveLength(20);
   expect(await listRecords(queryTasks(dog.id, getDogDate(dog)))).toEqual([]);

@@ -10,7 +10,7 @@ import { sweepDogs } from "./sweepDogs";
 
 function createPlanTrigger(collectionId: "routineItems" | "assignments" | "schedules"): unknown {
   return onDocumentWritten({ document: `dogs/{dogId}/${collectionId}/{documentId}`, retry: true }, (event) =>
-    generateDogTasks(event.params.dogId, Date.now()),
+    generateDogTasks([event.params.dogId], Date.now()),
   );
 }
 
@@ -26,11 +26,8 @@ function copyDogNameToSummary(dogId: string): Promise<void> {
 export const daysArea: Area = {
   createFunctions: () => ({
     // Every zone's offset is a multiple of 15 minutes, so each midnight falls on a run.
-    generateDailyTasks: onSchedule(
-      { schedule: "*/15 * * * *", timeoutSeconds: 840, memory: "1GiB" },
-      async () => {
-        await sweepDogs(Date.now());
-      },
+    generateDailyTasks: onSchedule({ schedule: "*/15 * * * *", timeoutSeconds: 840, memory: "1GiB" }, () =>
+      sweepDogs(Date.now()),
     ),
     onRoutineItemWritten: createPlanTrigger("routineItems"),
     onAssignmentWritten: createPlanTrigger("assignments"),
@@ -39,7 +36,8 @@ export const daysArea: Area = {
     onDogUpdated: onDocumentUpdated({ document: "dogs/{dogId}", retry: true }, async ({ data, params }) => {
       const hasChanged = (field: string): boolean => data?.before.get(field) !== data?.after.get(field);
       if (hasChanged("name")) await copyDogNameToSummary(params.dogId);
-      if (hasChanged("timezone") || hasChanged("joinedOn")) await generateDogTasks(params.dogId, Date.now());
+      if (hasChanged("timezone") || hasChanged("joinedOn"))
+        await generateDogTasks([params.dogId], Date.now());
     }),
   }),
 };

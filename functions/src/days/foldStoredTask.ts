@@ -39,5 +39,5 @@ export async function foldStoredTask(dogId: string, log: Log, nowMs: number): Pr
   const isSweepOverdue = summary.generatedThrough < today;
   // After an undo, today's task follows the plan again, which may have changed or dropped it.
   const isUndoToday = log.undoesLogId !== null && log.date === today;
-  if (isSweepOverdue || isUndoToday) await generateDogTasks(dogId, nowMs);
+  if (isSweepOverdue || isUndoToday) await generateDogTasks([dogId], nowMs);
 }

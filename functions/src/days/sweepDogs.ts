@@ -1,40 +1,34 @@
 import { logger } from "firebase-functions/logger";
-import pLimit from "p-limit";
 import { querySummariesDueForSweep } from "@/domain/queries/dogs";
 import { buildQuery } from "../core/database";
 import { generateDogTasks } from "./generateDogTasks";
 
-const PAGE_SIZE = 200;
-const CONCURRENT_DOG_COUNT = 25;
+const DOGS_PER_TRANSACTION = 25;
 
-/** Dogs that fail in the concurrent pass, typically on a lock timeout, are tried again one at a time. */
-async function sweepPage(dogIds: string[], nowMs: number): Promise<void> {
-  const limitConcurrency = pLimit(CONCURRENT_DOG_COUNT);
-  const results = await Promise.allSettled(
-    dogIds.map((dogId) => limitConcurrency(generateDogTasks, dogId, nowMs)),
-  );
-  for (const dogId of dogIds.filter((_, index) => results[index]?.status === "rejected")) {
-    await generateDogTasks(dogId, nowMs).catch((error: unknown) =>
-      logger.error(`generateDogTasks failed for dogId ${dogId}`, error),
-    );
+/** When a batch fails, its dogs are retried one at a time, so that one failing dog does not block the others. */
+async function sweepBatch(dogIds: string[], nowMs: number): Promise<void> {
+  try {
+    await generateDogTasks(dogIds, nowMs);
+  } catch (error) {
+    if (dogIds.length === 1) logger.error(`generateDogTasks failed for dogId ${dogIds[0]}`, error);
+    else for (const dogId of dogIds) await sweepBatch([dogId], nowMs);
   }
 }
 
 /**
- * Generates tasks for every dog whose day has turned, and resolves to how many it found. A finished dog
- * leaves the query, so an interrupted sweep resumes at the next run, as does a dog that failed.
+ * Generates tasks for every dog whose day has turned. A finished dog leaves the query, so an interrupted
+ * sweep resumes at the next run, as does a dog that failed.
  */
-export async function sweepDogs(nowMs: number): Promise<number> {
-  const firstPage = buildQuery(querySummariesDueForSweep(nowMs)).select("nextSweepAt").limit(PAGE_SIZE);
-  let dogCount = 0;
+export async function sweepDogs(nowMs: number): Promise<void> {
+  const firstPage = buildQuery(querySummariesDueForSweep(nowMs))
+    .select("nextSweepAt")
+    .limit(DOGS_PER_TRANSACTION);
   let page = await firstPage.get();
   while (!page.empty) {
-    await sweepPage(
+    await sweepBatch(
       page.docs.map(({ id }) => id),
       nowMs,
     );
-    dogCount += page.size;
     page = await firstPage.startAfter(page.docs.at(-1)).get();
   }
-  return dogCount;
 }
