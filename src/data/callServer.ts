@@ -32,7 +32,7 @@ export async function callServer<InputSchema extends z.ZodType, OutputSchema ext
   });
   try {
     const response = await callFunction(dedicated ? input : { name, input });
-    // A screen may be waiting for a document that this call created, and its listener can miss the creation.
+    // A screen may be waiting for a document that this call created.
     findAccountData()?.listeners.recheckMissingDocuments();
     return callable.output.parse(response.data);
   } catch (error) {

@@ -1,6 +1,12 @@
 import { initializeApp, type FirebaseOptions } from "firebase/app";
 import { initializeAuth, type Auth } from "firebase/auth";
-import { getFirestore, setLogLevel, type Firestore } from "firebase/firestore";
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  setLogLevel,
+  type Firestore,
+} from "firebase/firestore";
 import { getFunctions, type Functions } from "firebase/functions";
 import { authPersistence } from "./auth/authPersistence";
 
@@ -14,7 +20,11 @@ export function initializeFirebase(options: FirebaseOptions): FirebaseClients {
   setLogLevel("silent");
   clients = {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: getFirestore(app),
+    // The app has its own cache, so the SDK keeps a document only while it is listened to. A restarted
+    // listener therefore takes the server's version, which `listenToDocument` depends on.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app),
   };
   return clients;

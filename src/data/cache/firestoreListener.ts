@@ -31,6 +31,10 @@ function reportError(error: FirestoreError, observer: ListenerObserver): void {
   observer.onError({ isPermissionDenied: error.code === "permission-denied" });
 }
 
+/**
+ * A listener that starts while its document is being created can receive "missing" with a later timestamp
+ * than the creation, which the SDK then ignores as outdated. Only a new listener recovers from that.
+ */
 function listenToDocument(
   source: Collection<object>,
   documentId: string,
@@ -43,7 +47,7 @@ function listenToDocument(
     (snapshot) => {
       if (snapshot.metadata.fromCache) return observer.onDisconnect();
       if (hasExisted && !snapshot.exists()) {
-        // A new listener confirms the deletion, so that a stale snapshot cannot hide a document just saved.
+        // Either a deletion or this device's own creation being ignored; the new listener reports which.
         stopListening();
         stopListening = listenToDocument(source, documentId, observer);
         return;

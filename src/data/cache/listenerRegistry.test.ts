@@ -1,6 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createMemoryStorage } from "../../../test/unit/memoryStorage";
-import { outboxSlice } from "../outbox/outboxSlice";
 import { openPersistedStore } from "../store";
 import {
   CONNECT_TIMEOUT_MS,
@@ -105,28 +104,4 @@ test("a recheck restarts only the listener of a missing document", async () => {
   });
   registry.recheckMissingDocuments();
   expect([observers.length, startListener.mock.calls.length]).toEqual([1, 2]);
-});
-
-test("the listener of a document with an unsent write starts after a delay", async () => {
-  const { store } = await openPersistedStore("sam", createMemoryStorage());
-  const documentTarget = { path: "users/sam/elements", documentId: "touch" };
-  store.dispatch(
-    outboxSlice.actions.appendWrite({
-      ...documentTarget,
-      id: "write1",
-      operation: "set",
-      fields: {},
-      description: "",
-    }),
-  );
-  const startListener = vi.fn(() => vi.fn());
-  createListenerRegistry(store).subscribe({
-    key: "touch",
-    target: documentTarget,
-    keepOffline: false,
-    startListener,
-  });
-  expect(startListener).not.toHaveBeenCalled();
-  vi.advanceTimersByTime(1_000);
-  expect(startListener).toHaveBeenCalledOnce();
 });

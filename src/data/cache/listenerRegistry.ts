@@ -7,7 +7,6 @@ import { isTargetWithin, type CachedRecord, type Target } from "./target";
 export const IDLE_TIMEOUT_MS = 60_000;
 /** A listener without a server snapshot for this long counts as failed. */
 export const CONNECT_TIMEOUT_MS = 15_000;
-const OWN_WRITE_DELAY_MS = 1_000;
 
 export type ListenerObserver = {
   onRecords: (records: CachedRecord[]) => void;
@@ -29,7 +28,7 @@ export type ListenerRegistry = {
   /** Drops the cached copy of a document and of everything beneath it. */
   evictDocument: (documentPath: string) => void;
   retryFailed: () => void;
-  /** Restarts each listener whose document was last reported as missing. */
+  /** Restarts each listener whose document was last reported as missing. `listenToDocument` gives the reason. */
   recheckMissingDocuments: () => void;
   closeAll: () => void;
 };
@@ -87,16 +86,6 @@ export function createListenerRegistry(store: AccountStore): ListenerRegistry {
     });
   }
 
-  /** A listener that starts while its document is being created can miss the creation. */
-  function startAfterOwnWrite(listener: Listener): void {
-    const { path, documentId } = listener.subscription.target;
-    const isBeingWritten = store
-      .getState()
-      .outbox.writes.some((write) => write.path === path && write.documentId === documentId);
-    if (isBeingWritten) setStatusTimer(listener, () => restartListener(listener), OWN_WRITE_DELAY_MS);
-    else restartListener(listener);
-  }
-
   function closeListener(listener: Listener): void {
     const { key } = listener.subscription;
     listener.stop?.();
@@ -134,7 +123,7 @@ export function createListenerRegistry(store: AccountStore): ListenerRegistry {
       if (!isListening || (keepOffline && !store.getState().cache.entries[key]?.keepOffline)) {
         store.dispatch(actions.openEntry({ key, target, keepOffline, nowMs: Date.now() }));
       }
-      if (!isListening) startAfterOwnWrite(listener);
+      if (!isListening) restartListener(listener);
       return () => releaseListener(listener);
     },
     evictDocument(documentPath) {
