@@ -1,17 +1,25 @@
 import { DAY_MS } from "@/domain/dates";
 import type { CacheEntry, CacheState } from "./cacheSlice";
+import type { CachedRecord } from "./target";
 
 const MAX_UNUSED_MS = 21 * DAY_MS;
 /** Android cannot read back an AsyncStorage entry above about 2 MB, and a character takes up to 3 bytes. */
 const MAX_PERSISTED_CHARACTERS = 600_000;
 
-/** Entries are immutable, so each is measured once. */
-const characterCounts = new WeakMap<CacheEntry, number>();
+/** Records are immutable and keep their identity between snapshots, so each is measured once. */
+const characterCounts = new WeakMap<CachedRecord, number>();
 
-function countCharacters(entry: CacheEntry): number {
-  const characterCount = characterCounts.get(entry) ?? JSON.stringify(entry).length;
-  characterCounts.set(entry, characterCount);
+function countRecordCharacters(record: CachedRecord): number {
+  const characterCount = characterCounts.get(record) ?? JSON.stringify(record).length;
+  characterCounts.set(record, characterCount);
   return characterCount;
+}
+
+function countCharacters({ records, ...otherFields }: CacheEntry): number {
+  return records.reduce(
+    (sum, record) => sum + countRecordCharacters(record),
+    JSON.stringify(otherFields).length,
+  );
 }
 
 /** Selects the most recently used offline entries that fit, so that storage and start-up time stay bounded. */

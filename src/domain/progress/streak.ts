@@ -18,9 +18,13 @@ export function sliceCounts(
   startDate: LocalDate,
   endDate: LocalDate,
 ): CountsByDate {
-  return Object.fromEntries(
-    Object.entries(countsByDate).filter(([date]) => date >= startDate && date <= endDate),
-  );
+  // Trainer Home calls this several times per client, and Object.entries allocates an array per day.
+  const slice: CountsByDate = {};
+  for (const date in countsByDate) {
+    const counts = date >= startDate && date <= endDate && countsByDate[date];
+    if (counts) slice[date] = counts;
+  }
+  return slice;
 }
 
 function listDaysInOrder(countsByDate: CountsByDate): [LocalDate, DayCounts][] {
