@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { COLLECTION_GROUP_FILTERS } from "@/domain/collectionGroups";
+import { listDates } from "@/domain/dates";
 import type { Query } from "@/domain/query";
 import indexConfig from "../../firestore.indexes.json";
 
@@ -11,7 +12,8 @@ const queries = Object.values(
   .flatMap((module) => Object.entries(module))
   .filter(([name]) => name.startsWith("query"))
   // A date is a valid stand-in for every parameter, because only a query's fields decide its index.
-  .map(([, buildQuery]) => buildQuery(...Array(5).fill("2027-03-01")))
+  // The dates differ, because a range of one day becomes an equality filter.
+  .map(([, buildQuery]) => buildQuery(...listDates("2027-03-01", "2027-03-05")))
   .map((query) => ({ ...query, collectionGroup: query.collection.path.split("/").at(-1) }));
 
 /** Firestore merges single-field indexes for equality filters; a sort or range beside another field needs more. */

@@ -5,6 +5,7 @@ import type { Assignment, RoutineItem } from "../records/plan";
 import type { Log, QuickEntry, Task } from "../records/task";
 
 function filterByDateRange(startDate: LocalDate, endDate: LocalDate): Filter<"date">[] {
+  if (startDate === endDate) return [["date", "==", startDate]];
   return [
     ["date", ">=", startDate],
     ["date", "<=", endDate],
