@@ -1,4 +1,7 @@
 import { lazy } from "react";
 
-/** Keeps the gesture and animation libraries out of the chunk that every web screen loads. */
-export const DraggableRows = lazy(async () => ({ default: (await import("./DraggableRows")).DraggableRows }));
+// The gesture and animation libraries are a chunk of their own. It starts loading with the first route that
+// imports this module, in parallel with that route's data.
+const rowsModule = import("./DraggableRows");
+
+export const DraggableRows = lazy(async () => ({ default: (await rowsModule).DraggableRows }));
