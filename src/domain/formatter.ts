@@ -60,7 +60,8 @@ export function createFormatter(settings: LocaleSettings): Formatter {
   }
 
   function formatTime(time: LocalTime): string {
-    return formatUtc(`${REFERENCE_SUNDAY}T${time}:00Z`, timeOptions);
+    // The no-break space keeps "PM" on the line of its time.
+    return formatUtc(`${REFERENCE_SUNDAY}T${time}:00Z`, timeOptions).replace(" ", "\u00A0");
   }
 
   function formatWeekday(weekday: number, style: WeekdayStyle): string {

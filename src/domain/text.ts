@@ -3,6 +3,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats "5 min", with a no-break space so that a line never ends between the two. */
+export function formatDuration(durationMin: number): string {
+  return `${durationMin}\u00A0min`;
+}
+
 export function getFirstName(displayName: string): string {
   return displayName.trim().split(/\s+/)[0] ?? displayName;
 }

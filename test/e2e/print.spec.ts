@@ -41,7 +41,7 @@ test("check 12: the printed PDF lists the next 7 days of tasks with the exercise
 
   const text = await printToPdfText(page);
 
-  const dayPattern = /day,? (\d+) \w+ Breakfast 07:30 Settle <b>on<\/b> mat 5 min/g;
+  const dayPattern = /day,? (\d+) \w+ Breakfast 07:30 Settle <b>on<\/b> mat 5\smin/g;
   const expectedDays = listDates(getDogDate(dog), getDogDate(dog, 6)).map((date) => Number(date.slice(8)));
   expect([...text.matchAll(dayPattern)].map((match) => Number(match[1]))).toEqual(expectedDays);
   for (const expectedText of [...element.steps, element.successCriteria])

@@ -83,7 +83,7 @@ test("task detail lists every log and offers Undo only for one's own", async ({ 
   await getButton(page, "Save").click();
 
   await expect(page.getByTestId("log-row")).toHaveText([
-    /Partly done by Priya at 07:45.*10 min · Entered at.*Left half of it.*Flagged for the trainer.*Undo$/,
+    /Partly done by Priya at 07:45.*10\smin · Entered at.*Left half of it.*Flagged for the trainer.*Undo$/,
     /Done by Sam at 07:30$/,
   ]);
 });
@@ -161,7 +161,7 @@ test("Practice ends in a filled-in log", async ({ openApp }) => {
   }
 
   await expect(page.getByTestId("log-row")).toBeVisible();
-  await expect(page.getByTestId("log-row")).toHaveText(/Easy · 1 min · Step 2.*Got it in 4 of 5 tries/);
+  await expect(page.getByTestId("log-row")).toHaveText(/Easy · 1\smin · Step 2.*Got it in 4 of 5 tries/);
 });
 
 test("the trainer reads an exercise without log controls", async ({ openApp }) => {

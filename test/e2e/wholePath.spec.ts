@@ -83,7 +83,7 @@ test("a new trainer's plan becomes a family's shared day, and its adherence come
   await getButton(ownerPage, "Duration: less").click();
   await getField(ownerPage, "Note").fill("The doorbell rang.");
   await getButton(ownerPage, "Save").click();
-  await expect(ownerPage.getByTestId("log-row")).toHaveText(/5 min.*The doorbell rang/);
+  await expect(ownerPage.getByTestId("log-row")).toHaveText(/5\smin.*The doorbell rang/);
   await getButton(ownerPage, "Back").click();
   await openTab(ownerPage, "Household");
   await getButton(ownerPage, "Invite a helper").click();

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { FieldFrame, type FieldLabels, type InputProps } from "./FieldFrame";
 import { Text } from "./Text";
+import { useIsNarrow } from "./useIsNarrow";
 
 export type ChoiceOption<Value> = { value: Value; label: string; accessibilityLabel?: string };
 
@@ -14,6 +15,8 @@ type OptionButtonProps = {
 
 function OptionButton({ option, role, isChecked, onPress }: OptionButtonProps): ReactElement {
   const isRadio = role === "radio";
+  // Seven weekdays do not fit a narrow screen at the minimum target size, so they take two rows.
+  const checkboxClasses = useIsNarrow() ? "grow basis-1/5" : "flex-1";
   const checkedClasses = isRadio ? "border-action bg-page" : "border-action bg-tint";
   const [checkedVariant, uncheckedVariant] = isRadio
     ? (["strong", "body"] as const)
@@ -24,7 +27,7 @@ function OptionButton({ option, role, isChecked, onPress }: OptionButtonProps): 
       aria-checked={isChecked}
       aria-label={option.accessibilityLabel ?? option.label}
       onPress={onPress}
-      className={`min-h-field items-center justify-center rounded-field border-2 active:opacity-70 ${isRadio ? "min-w-target max-w-full grow px-12" : "flex-1"} ${isChecked ? checkedClasses : "border-well bg-well"}`}
+      className={`min-h-field items-center justify-center rounded-field border-2 active:opacity-70 ${isRadio ? "min-w-target max-w-full grow px-12" : checkboxClasses} ${isChecked ? checkedClasses : "border-well bg-well"}`}
     >
       <Text
         variant={isChecked ? checkedVariant : uncheckedVariant}
@@ -90,7 +93,7 @@ export function MultiChoice<Value extends string | number>({
   }
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View role="group" aria-label={label} className="flex-row gap-2">
+      <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
         {options.map((option) => (
           <OptionButton
             key={option.value}

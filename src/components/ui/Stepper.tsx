@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { formatDuration } from "@/domain/text";
 import { FieldFrame, getInputBoxClasses, type InputProps } from "./FieldFrame";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -49,5 +50,5 @@ export function Stepper({
 const DURATIONS_MIN = [1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240];
 
 export function DurationStepper(props: InputProps<number>): ReactElement {
-  return <Stepper {...props} values={DURATIONS_MIN} formatValue={(durationMin) => `${durationMin} min`} />;
+  return <Stepper {...props} values={DURATIONS_MIN} formatValue={formatDuration} />;
 }

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Icon } from "./Icon";
 import { ScreenFrame, type ScreenBodyProps } from "./ScreenFrame";
 import { Heading, Text } from "./Text";
-
-/** Below this width a display-size title does not fit beside the header's buttons. */
-const NARROW_WIDTH = 360;
+import { useIsNarrow } from "./useIsNarrow";
 
 export type TabScreenProps = ScreenBodyProps & {
   /** The faint line above the title. */
@@ -25,7 +23,8 @@ export function TabScreen({
   headerActions,
   ...bodyProps
 }: TabScreenProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  // On a narrow screen a display-size title does not fit beside the header's buttons.
+  const isNarrow = useIsNarrow();
   const heading = (
     <Heading
       level={1}

@@ -11,7 +11,7 @@ export function WithUndo(): ReactElement {
       <Button
         label="Log breakfast"
         onPress={() =>
-          showToast({ message: "Breakfast logged", action: { label: "Undo", onPress: action("undo") } })
+          showToast({ message: "Breakfast logged.", action: { label: "Undo", onPress: action("undo") } })
         }
       />
       <ToastHost />

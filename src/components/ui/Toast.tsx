@@ -44,11 +44,8 @@ export function ToastHost(): ReactElement | null {
       className="absolute w-full max-w-column self-center px-16"
       style={{ bottom: insets.bottom + clearance + spacing[8], pointerEvents: action ? "auto" : "none" }}
     >
-      <View
-        role="status"
-        className="min-h-field flex-row items-center gap-8 rounded-button bg-soft p-4 pl-16"
-      >
-        <Text variant="label" color="page" numberOfLines={3} className="flex-1 py-8">
+      <View role="status" className="min-h-field flex-row items-center rounded-button bg-soft p-4 pl-16">
+        <Text variant="label" color="page" numberOfLines={3} className="flex-1 py-8 pr-12">
           {message}
         </Text>
         {action && (

@@ -1,6 +1,6 @@
 import type { Formatter } from "../formatter";
 import { assignmentChangesSchema, type Assignment, type AssignmentChanges } from "../records/plan";
-import { formatFrequency } from "../text";
+import { formatDuration, formatFrequency } from "../text";
 import type { AssignmentPreview } from "./resolveDraft";
 
 type ChangeableField = keyof AssignmentChanges;
@@ -15,7 +15,7 @@ const FIELD_FORMATS: Record<ChangeableField, FieldFormat> = {
   active: { label: "Status", format: ({ active }) => (active ? "In the plan" : "Paused") },
   frequencyPerDay: { label: "How often", format: ({ frequencyPerDay }) => formatFrequency(frequencyPerDay) },
   daysOfWeek: { label: "Days", format: ({ daysOfWeek }, formatter) => formatter.formatWeekdays(daysOfWeek) },
-  durationMin: { label: "Duration", format: ({ durationMin }) => `${durationMin} min` },
+  durationMin: { label: "Duration", format: ({ durationMin }) => formatDuration(durationMin) },
   currentStepIndex: {
     label: "Current step",
     format: ({ currentStepIndex }) => `Step ${currentStepIndex + 1}`,

@@ -65,3 +65,9 @@ test("clients are sorted by flags, questions, silence and decline, with those on
   ];
   expect(sortClientsByNeed(summaries, Date.parse(TODAY))).toEqual([...summaries].reverse());
 });
+
+test("clients with equal needs are ordered by name, ignoring case and accents", () => {
+  const summaries = ["Rex", "Éclair", "bao"].map((dogName) => buildSummary([], { dogName }));
+  const sortedNames = sortClientsByNeed(summaries, Date.parse(TODAY)).map(({ dogName }) => dogName);
+  expect(sortedNames).toEqual(["bao", "Éclair", "Rex"]);
+});

@@ -2,6 +2,7 @@ import { addDays, countDaysBetween, getLocalDate, type LocalDate } from "../date
 import { sumPractice } from "../progress/adherence";
 import { sliceCounts } from "../progress/streak";
 import type { Summary } from "../records/progress";
+import { sortByText } from "../sorting";
 import { formatCount, joinDetails } from "../text";
 
 const QUIET_THRESHOLD_DAYS = 3;
@@ -62,7 +63,7 @@ function compareNeeds(first: ClientNeeds, second: ClientNeeds): number {
 
 /** Among clients with equal needs, those on paper go last, and the rest go by the dog's name. */
 export function sortClientsByNeed(summaries: Summary[], nowMs: number): Summary[] {
-  return summaries
+  return sortByText(summaries, (summary) => summary.dogName)
     .map((summary) => ({
       summary,
       needs: computeClientNeeds(summary, getLocalDate(nowMs, summary.timezone)),
@@ -70,8 +71,7 @@ export function sortClientsByNeed(summaries: Summary[], nowMs: number): Summary[
     .sort(
       (first, second) =>
         compareNeeds(first.needs, second.needs) ||
-        Number(first.summary.joinedOn === null) - Number(second.summary.joinedOn === null) ||
-        (first.summary.dogName.toLowerCase() < second.summary.dogName.toLowerCase() ? -1 : 1),
+        Number(first.summary.joinedOn === null) - Number(second.summary.joinedOn === null),
     )
     .map(({ summary }) => summary);
 }

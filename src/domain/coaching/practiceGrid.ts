@@ -1,7 +1,7 @@
 import type { LocalDate } from "../dates";
 import { isCompleted } from "../day/foldLogs";
 import type { Task } from "../records/task";
-import { sortByTitle } from "../training/sortByTitle";
+import { sortByTitle } from "../sorting";
 
 /** A session a week ago gives eight dates, today included, and they share one block. */
 export const GRID_COLUMN_COUNT = 8;

@@ -57,7 +57,7 @@ test("a new assignment lists its whole schedule", () => {
   expect(describeChange("touch", {})).toEqual([
     { label: "How often", before: null, after: "Once a day" },
     { label: "Days", before: null, after: "Every day" },
-    { label: "Duration", before: null, after: "5 min" },
+    { label: "Duration", before: null, after: "5\u00A0min" },
   ]);
 });
 

@@ -1,5 +1,5 @@
 import type { Log, Task, TaskStatus } from "../records/task";
-import { compareTasks, createPendingTask } from "./planTasks";
+import { createPendingTask, sortTasks } from "./planTasks";
 
 export type FoldedTask = Task & {
   /** Every log of the task, undos included, oldest first. */
@@ -58,12 +58,10 @@ export function foldDay(tasks: Task[], logs: Log[]): FoldedTask[] {
   for (const log of listActiveLogs(logs)) {
     if (!tasksById.has(log.taskId)) tasksById.set(log.taskId, createPendingTask(log.date, log.task));
   }
-  return [...tasksById.values()]
-    .map((task) =>
-      foldTask(
-        task,
-        logs.filter((log) => log.taskId === task.id),
-      ),
-    )
-    .sort(compareTasks);
+  return sortTasks([...tasksById.values()]).map((task) =>
+    foldTask(
+      task,
+      logs.filter((log) => log.taskId === task.id),
+    ),
+  );
 }

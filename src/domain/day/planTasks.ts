@@ -1,6 +1,7 @@
 import { getWeekday, type LocalDate } from "../dates";
 import type { Assignment, Placements, Plan, RoutineItem, Schedule } from "../records/plan";
 import type { Task, TaskDetails } from "../records/task";
+import { sortByText } from "../sorting";
 import { isDueOn } from "./recurrence";
 
 type SlotReference = Pick<TaskDetails, "sourceId" | "slotId">;
@@ -37,12 +38,8 @@ export function getPlacements(schedule: Schedule, date: LocalDate): Placements {
 }
 
 /** Orders timed tasks by time, then untimed tasks; ties go by title and id. */
-export function compareTasks(first: Task, second: Task): number {
-  return getSortKey(first) < getSortKey(second) ? -1 : 1;
-}
-
-function getSortKey(task: Task): string {
-  return `${task.scheduledTime ?? "24:00"} ${task.title.toLowerCase()} ${task.id}`;
+export function sortTasks(tasks: Task[]): Task[] {
+  return sortByText(tasks, ({ scheduledTime, title, id }) => `${scheduledTime ?? "24:00"} ${title} ${id}`);
 }
 
 function listRoutineSlots(item: RoutineItem, date: LocalDate): TaskDetails[] {
@@ -90,11 +87,11 @@ function applyPlacement(task: Task, placements: Placements): Task {
 export function planTasks(plan: Plan, date: LocalDate): Task[] {
   const isRestDay = plan.schedule.restDates.includes(date);
   const placements = getPlacements(plan.schedule, date);
-  return [
+  const tasks = [
     ...plan.routineItems.flatMap((item) => listRoutineSlots(item, date)),
     ...plan.assignments.flatMap((assignment) => listAssignmentSlots(assignment, date)),
   ]
     .filter((details) => !(isRestDay && details.kind === "exercise"))
-    .map((details) => applyPlacement(createPendingTask(date, details), placements))
-    .sort(compareTasks);
+    .map((details) => applyPlacement(createPendingTask(date, details), placements));
+  return sortTasks(tasks);
 }

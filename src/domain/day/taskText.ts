@@ -1,7 +1,7 @@
 import { getLocalDate, type LocalDate } from "../dates";
 import type { Formatter } from "../formatter";
 import type { Log, LogStatus, TaskDetails } from "../records/task";
-import { getFirstName, joinDetails } from "../text";
+import { formatDuration, getFirstName, joinDetails } from "../text";
 
 export type TimeContext = { formatter: Formatter; timezone: string };
 
@@ -17,7 +17,7 @@ export function formatTaskTitle({ title, dose }: Pick<TaskDetails, "title" | "do
 export function formatTaskTiming({ scheduledTime, durationMin }: TaskDetails, formatter: Formatter): string {
   return joinDetails([
     scheduledTime ? formatter.formatTime(scheduledTime) : "Any time",
-    durationMin !== null && `${durationMin} min`,
+    durationMin !== null && formatDuration(durationMin),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import type { Household } from "../records/household";
 import type { Summary } from "../records/progress";
-import { sortByTitle } from "../training/sortByTitle";
+import { sortByText, sortByTitle } from "../sorting";
 import { hasFamilyJoined } from "./household";
 import { isInviteExpired } from "./inviteLinks";
 
@@ -30,8 +30,7 @@ export function listClients(households: Household[], allSummaries: Summary[]): C
 
   return sortByTitle(
     households.map((household) => {
-      const summaries = summariesByHouseholdId.get(household.id) ?? [];
-      summaries.sort((first, second) => first.dogName.localeCompare(second.dogName));
+      const summaries = sortByText(summariesByHouseholdId.get(household.id) ?? [], ({ dogName }) => dogName);
       const title = summaries[0]?.householdName ?? household.name;
       const dogNames = summaries.map((summary) => summary.dogName);
       const searchableText = [

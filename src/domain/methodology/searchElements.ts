@@ -1,5 +1,5 @@
 import type { MethodElement } from "../records/element";
-import { sortByTitle } from "../training/sortByTitle";
+import { sortByTitle } from "../sorting";
 import { normalizeSearchText } from "../typedInput";
 
 /** Indexes the whole text of `elements` once. The returned search lists matches in a title before other matches. */

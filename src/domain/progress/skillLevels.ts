@@ -1,5 +1,5 @@
 import type { MilestoneGoal, SkillLevel } from "../records/progress";
-import { sortByTitle } from "../training/sortByTitle";
+import { sortByTitle } from "../sorting";
 
 /** Indexed by level. */
 export const LEVEL_NAMES = [

@@ -46,7 +46,6 @@ const availabilityWindowSchema = z
     path: ["end"],
     error: "The end has to be after the start.",
   });
-export type AvailabilityWindow = z.infer<typeof availabilityWindowSchema>;
 
 export const availabilitySchema = z.object({
   windows: z.array(availabilityWindowSchema).max(LIMITS.availabilityWindowCount),

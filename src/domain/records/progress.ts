@@ -17,7 +17,6 @@ export type BadgeCode = z.infer<typeof badgeCodeSchema>;
 
 /** The document id is the code, so a badge can be earned only once. */
 export const badgeSchema = z.object({ code: badgeCodeSchema, earnedAt: epochMsSchema });
-export type Badge = WithId<z.infer<typeof badgeSchema>>;
 
 /** The document id is the skill element's id. */
 export const skillLevelSchema = z.object({

@@ -1,7 +1,7 @@
 import type { LocalDate } from "../dates";
 import type { Formatter } from "../formatter";
 import type { RoutineItem, Slot } from "../records/plan";
-import { formatFrequency, joinDetails } from "../text";
+import { formatDuration, formatFrequency, joinDetails } from "../text";
 
 function describeSlots(slots: Slot[], { formatTime }: Formatter): string {
   if (slots.every(({ time }) => time === null)) {
@@ -32,7 +32,7 @@ export function describeRoutineItem(item: RoutineItem, today: LocalDate, formatt
   return joinDetails([
     dose,
     describeSlots(slots, formatter),
-    durationMin !== null && `${durationMin} min`,
+    durationMin !== null && formatDuration(durationMin),
     describeRecurrence(item, formatter),
     isRecurring && startDate > today && `From ${formatter.formatDate(startDate, "short")}`,
     isRecurring && endDate !== null && `Until ${formatter.formatDate(endDate, "short")}`,

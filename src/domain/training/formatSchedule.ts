@@ -1,7 +1,7 @@
 import { ALL_WEEKDAYS } from "../dates";
 import type { Formatter } from "../formatter";
 import type { AssignmentSchedule } from "../records/plan";
-import { formatFrequency, joinDetails } from "../text";
+import { formatDuration, formatFrequency, joinDetails } from "../text";
 
 /** Formats "Twice a day · Mon, Wed, Fri · 5 min". The days are omitted from a daily schedule. */
 export function formatSchedule(
@@ -12,6 +12,6 @@ export function formatSchedule(
   return joinDetails([
     formatFrequency(frequencyPerDay),
     daysOfWeek.length < ALL_WEEKDAYS.length && formatter.formatWeekdays(daysOfWeek),
-    hasDuration && `${durationMin} min`,
+    hasDuration && formatDuration(durationMin),
   ]);
 }

@@ -33,7 +33,7 @@ export function listNewGoals(goals: MilestoneGoal[], milestones: Milestone[]): M
   return goals.filter((goal) => !existingTitles.has(normalizeSearchText(goal.title)));
 }
 
-/** Formats "Sit at 3, Settle at 3". The result is empty for a goal without targets. */
+/** Formats "Sit at level 3, Settle at level 2". The result is empty for a goal without targets. */
 export function formatTargets({ targets }: MilestoneGoal): string {
-  return targets.map((target) => `${target.title} at ${target.level}`).join(", ");
+  return targets.map((target) => `${target.title} at level\u00A0${target.level}`).join(", ");
 }

@@ -3,7 +3,7 @@ import { foldDay, type FoldedTask } from "../day/foldLogs";
 import { planTasks } from "../day/planTasks";
 import type { Assignment, Plan, RoutineItem } from "../records/plan";
 import type { Log } from "../records/task";
-import { sortByTitle } from "./sortByTitle";
+import { sortByTitle } from "../sorting";
 
 const PRINTED_DAY_COUNT = 7;
 

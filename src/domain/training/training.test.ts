@@ -11,7 +11,7 @@ import {
 import { MAX_MILESTONE_COUNT, reorderMilestones, upsertMilestone } from "./milestones";
 import { convertPlanToProgram } from "./programs";
 import { isSelfTrainingFree } from "./selfTraining";
-import { sortByTitle } from "./sortByTitle";
+import { sortByTitle } from "../sorting";
 
 const TODAY = "2027-03-15";
 

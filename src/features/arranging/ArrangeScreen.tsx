@@ -36,7 +36,7 @@ function ArrangementEditor({ dog, context }: { dog: Dog; context: ArrangingConte
   const acceptance = useAction(async () => {
     await ensureCanEdit();
     await saveSchedule(dog, acceptArrangement(context, arrangement, today));
-    showToast({ message: arrangement.scope === "week" ? "Your week is planned" : "Your day is planned" });
+    showToast({ message: arrangement.scope === "week" ? "Your week is planned." : "Your day is planned." });
     goBack(routes.today);
   });
 

@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/Section";
 import { isMovable, type DayItem } from "@/domain/arranging/dayItem";
 import { formatWindow } from "@/domain/arranging/describeAvailability";
 import type { ItemGroup } from "@/domain/arranging/groupItems";
-import { joinDetails } from "@/domain/text";
+import { formatDuration, joinDetails } from "@/domain/text";
 
 const GROUP_TITLES = { noFreeTime: "Did not fit", outsideWindows: "At set times", untimed: "Any time" };
 
@@ -17,7 +17,7 @@ function GroupPill({ group }: { group: ItemGroup }): ReactElement | null {
   if (group.type === "noFreeTime")
     return <Pill label="No free time" icon="clock-alert-outline" tone="caution" />;
   if (group.type !== "window") return null;
-  return <Pill label={group.freeMinutes === 0 ? "Full" : `${group.freeMinutes} min left`} />;
+  return <Pill label={group.freeMinutes === 0 ? "Full" : `${formatDuration(group.freeMinutes)} left`} />;
 }
 
 export function GroupHeading({ group }: { group: ItemGroup }): ReactElement {
@@ -38,7 +38,7 @@ export function ItemRow({ item, handle, onPress }: ItemRowProps): ReactElement {
   const { kind, title, time, durationMin, mode, otherDogName } = item;
   const subtitle = joinDetails([
     time && formatTime(time),
-    durationMin !== null && `${durationMin} min`,
+    durationMin !== null && formatDuration(durationMin),
     otherDogName && `For ${otherDogName}`,
     mode === "logged" && "Logged",
     mode === "handPlaced" && time !== null && "Set by you",

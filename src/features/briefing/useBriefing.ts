@@ -14,7 +14,7 @@ import type { Dog } from "@/domain/records/dog";
 import type { Summary } from "@/domain/records/progress";
 import type { TrainingSession } from "@/domain/records/session";
 import { listRunningAssignments } from "@/domain/training/assignments";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 
 export type Briefing = {
   status: LoadStatus;

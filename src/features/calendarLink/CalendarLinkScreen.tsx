@@ -41,7 +41,7 @@ function CalendarLinkSettings({ initialUrl }: { initialUrl: string | null }): Re
 
   async function rotateLink(): Promise<void> {
     setLink(await callServer(rotateCalendarLinkCallable, {}));
-    showToast({ message: "Your new link is ready" });
+    showToast({ message: "Your new link is ready." });
   }
 
   return (

@@ -12,7 +12,7 @@ import type { AssignmentChanges } from "@/domain/records/plan";
 import { MAX_DRAFT_ITEM_COUNT, type AssignmentChange } from "@/domain/records/session";
 import { formatFrequency, joinDetails } from "@/domain/text";
 import { listRunningAssignments } from "@/domain/training/assignments";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 import { ElementPickerSheet } from "../training/ElementPickerSheet";
 import { ChangeCard, UnresolvedCard } from "./ChangeCard";
 import { PlanChangeSheet } from "./PlanChangeSheet";

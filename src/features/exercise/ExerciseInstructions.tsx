@@ -6,7 +6,7 @@ import { Heading, Text } from "@/components/ui/Text";
 import { ALL_WEEKDAYS } from "@/domain/dates";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
-import { formatFrequency, getFirstName } from "@/domain/text";
+import { formatDuration, formatFrequency, getFirstName } from "@/domain/text";
 import { LabeledCard } from "../tasks/LabeledCard";
 
 export type ExerciseProps = { dog: Dog; assignment: Assignment };
@@ -52,7 +52,7 @@ export function ExerciseInstructions({ dog, assignment }: ExerciseProps): ReactE
       <Heading variant="display">{assignment.title}</Heading>
       <View className="flex-row flex-wrap gap-8">
         {!assignment.active && <Pill tone="caution" icon="pause" label="Paused" />}
-        {isExercise && <Pill label={`${assignment.durationMin} min`} />}
+        {isExercise && <Pill label={formatDuration(assignment.durationMin)} />}
         <Pill label={formatFrequency(assignment.frequencyPerDay)} />
         {daysOfWeek.length < ALL_WEEKDAYS.length && <Pill label={formatWeekdays(daysOfWeek)} />}
         {endDate !== null && <Pill label={`Until ${formatDate(endDate, "short")}`} />}

@@ -80,7 +80,7 @@ export function ImportScreen(): ReactElement {
             label="Use the assistant"
             hint={
               isAssistantEnabled
-                ? "Sorts each part into its type, for one credit."
+                ? "Tells exercises, skills and care advice apart. Uses one credit."
                 : "We'll split the handout by its headings, for free."
             }
             value={isAssistantEnabled}

@@ -19,7 +19,7 @@ export function EmailInviteSection({ reference, contactEmail }: EmailInviteSecti
     async onSubmit({ email }) {
       await callServer(emailInviteCallable, { ...reference, email });
       Keyboard.dismiss();
-      showToast({ message: `Invite sent to ${email}` });
+      showToast({ message: `Invite sent to ${email}.` });
     },
   });
   return (

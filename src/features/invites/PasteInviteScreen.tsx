@@ -12,6 +12,8 @@ import { useAppForm } from "../forms/useAppForm";
 const pastedInviteSchema = z.object({
   token: z
     .string()
+    .trim()
+    .min(1, "Paste your invite link.")
     .transform(parseInviteToken)
     .pipe(z.string("That isn't a whole invite link. Copy all of it and paste it again.")),
 });

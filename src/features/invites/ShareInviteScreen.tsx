@@ -48,7 +48,7 @@ function InviteDetails({ reference, link, hasMail }: InviteDetailsProps): ReactE
     const href = await createInvite({ label: link.label, replacedInviteId: reference.inviteId });
     closeSheet();
     router.replace(href);
-    showToast({ message: "Here's a new link to share" });
+    showToast({ message: "Here's a new link to share." });
   }
 
   async function cancelInvite(): Promise<void> {

@@ -54,17 +54,19 @@ export function ElementsOfType({ type, onSelectType }: TypeTabsProps): ReactElem
     </View>
   );
   const emptyState = (
-    <EmptyState icon={ELEMENT_TYPES[type].icon} message={ELEMENT_GUIDANCE[type].emptyMessage} />
+    <>
+      <StarterLibraryCard />
+      <EmptyState icon={ELEMENT_TYPES[type].icon} message={ELEMENT_GUIDANCE[type].emptyMessage} />
+    </>
   );
-  const isReady = status === "ready";
   return (
     <ElementList
       data={elements}
       onEndReached={loadMoreElements}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
-      ListEmptyComponent={isReady ? emptyState : <LoadState status={status} />}
-      ListFooterComponent={isReady && elements.length < limit ? <StarterLibraryCard /> : null}
+      ListEmptyComponent={status === "ready" ? emptyState : <LoadState status={status} />}
+      ListFooterComponent={elements.length > 0 && elements.length < limit ? <StarterLibraryCard /> : null}
     />
   );
 }

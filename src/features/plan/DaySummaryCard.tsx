@@ -6,7 +6,7 @@ import type { Dog } from "@/domain/records/dog";
 import type { Plan } from "@/domain/records/plan";
 import type { Task } from "@/domain/records/task";
 import { routes } from "@/domain/routes";
-import { formatCount, joinDetails } from "@/domain/text";
+import { formatCount, formatDuration, joinDetails } from "@/domain/text";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useArrangingContext } from "../arranging/useArrangingContext";
 import { useAvailability } from "../freeTime/availabilityData";
@@ -19,7 +19,7 @@ function describeTasks(tasks: Task[]): string {
     .reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0);
   const untimedCount = tasks.filter(({ scheduledTime }) => scheduledTime === null).length;
   return joinDetails([
-    practiceMin > 0 && `${practiceMin} min of practice`,
+    practiceMin > 0 && `${formatDuration(practiceMin)} of practice`,
     untimedCount > 0 ? `${untimedCount} without a time` : "All arranged",
   ]);
 }

@@ -16,7 +16,7 @@ import { routes } from "@/domain/routes";
 import { getFirstName } from "@/domain/text";
 import { listRunningAssignments } from "@/domain/training/assignments";
 import { formatSchedule } from "@/domain/training/formatSchedule";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { UnreadMessagePill } from "../questions/UnreadMessagePill";
 import { NextSessionRow } from "../sessions/NextSessionRow";

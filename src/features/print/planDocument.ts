@@ -3,7 +3,7 @@ import { isCompleted, type FoldedTask } from "@/domain/day/foldLogs";
 import type { Formatter } from "@/domain/formatter";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
-import { getFirstName, joinDetails } from "@/domain/text";
+import { formatDuration, getFirstName, joinDetails } from "@/domain/text";
 import { formatSchedule } from "@/domain/training/formatSchedule";
 import type { PrintedDay, PrintedWeek } from "@/domain/training/printedWeek";
 import { html, type Markup } from "./markup";
@@ -33,7 +33,7 @@ export function formatWeekRange({ startDate, endDate }: PrintedWeek, { formatDat
 function renderTask(task: FoldedTask, formatter: Formatter): Markup {
   const { effectiveLog: log } = task;
   const details = joinDetails([
-    task.durationMin !== null && `${task.durationMin} min`,
+    task.durationMin !== null && formatDuration(task.durationMin),
     log && `${STATUS_LABELS[log.status]} by ${getFirstName(log.authorName)}`,
   ]);
   return html`<div class="task">

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useQuery, type QueryResult } from "@/data/useQuery";
 import { collections } from "@/domain/collections";
 import type { Program } from "@/domain/records/program";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 import { useCurrentUser } from "../account/CurrentUserContext";
 
 /** The user's programs, ordered by title. */

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Animated, Platform, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useIsMotionReduced } from "@/components/ui/useIsMotionReduced";
@@ -11,6 +11,8 @@ import { useIsScreenVisible } from "../shell/useIsScreenVisible";
 import { BADGES } from "./badges";
 
 const VISIBLE_MS = 4_000;
+/** One pixel larger than the card, whose dark corners would otherwise show through the antialiased edge. */
+const LAYER_STYLE = { position: "absolute", inset: -1, pointerEvents: "none" } as const;
 
 type CelebrationLayerProps = { code: BadgeCode; onShown: () => void; onFinished: () => void };
 
@@ -37,7 +39,7 @@ function CelebrationLayer({ code, onShown, onFinished }: CelebrationLayerProps):
   }, []);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress, pointerEvents: "none" }]}>
+    <Animated.View style={[LAYER_STYLE, { opacity: progress }]}>
       <View
         role="status"
         className="flex-1 flex-row items-center justify-center gap-16 overflow-hidden rounded-card bg-spark px-16"

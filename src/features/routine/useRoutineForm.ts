@@ -36,7 +36,7 @@ export function useRoutineForm(
     async onSubmit(values) {
       await ensureCanEdit();
       await saveRoutineItem(dog.id, applyRoutineForm(original, values, { today, todayLogs, createSlotId }));
-      showToast({ message: "Saved to the plan" });
+      showToast({ message: "Saved to the plan." });
       goBack();
     },
   });

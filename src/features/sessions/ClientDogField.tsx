@@ -8,7 +8,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { Summary } from "@/domain/records/progress";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 import { matchesSearch } from "@/domain/typedInput";
 
 const MAX_OPTION_COUNT = 25;

@@ -12,7 +12,7 @@ import type { FoldedTask } from "@/domain/day/foldLogs";
 import { formatLogStatusWithTime, formatTimestamp } from "@/domain/day/taskText";
 import type { Dog } from "@/domain/records/dog";
 import type { Log } from "@/domain/records/task";
-import { joinDetails } from "@/domain/text";
+import { formatDuration, joinDetails } from "@/domain/text";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { showErrorToast } from "../forms/useAction";
 import { LOG_STATUS_MARKS } from "./logStatusMarks";
@@ -40,7 +40,7 @@ function LogRow({ dog, task, log }: LogHistoryProps & { log: Log }): ReactElemen
       subtitle={joinDetails([
         !isActive && "Undone",
         log.outcome && OUTCOME_LABELS[log.outcome],
-        log.durationMin !== null && `${log.durationMin} min`,
+        log.durationMin !== null && formatDuration(log.durationMin),
         log.stepIndex !== null && `Step ${log.stepIndex + 1}`,
         isLateEntry && `Entered ${formatTimestamp(log.loggedAt, log.date, timeContext)}`,
         isUnsent && !isOnline && "Will sync later",

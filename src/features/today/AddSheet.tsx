@@ -1,9 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { QUICK_ENTRY_KINDS, TASK_KINDS } from "@/components/taskKinds";
-import { Button, type ButtonProps } from "@/components/ui/Button";
-import { Section } from "@/components/ui/Section";
 import type { LocalDate } from "@/domain/dates";
 import type { Dog } from "@/domain/records/dog";
 import { quickEntryKindSchema, type QuickEntryKind } from "@/domain/records/task";
@@ -11,20 +8,9 @@ import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { FormSheet } from "../forms/FormContainers";
 import { QuickEntryFields, useQuickEntryForm } from "../tasks/quickEntryForm";
+import { TileMenu } from "./TileMenu";
 
 const REPEATING_KINDS = ["meal", "walk", "medication", "management"] as const;
-
-function MenuSection({ title, options }: { title: string; options: ButtonProps[] }): ReactElement {
-  return (
-    <Section title={title} hasBand={false}>
-      <View className="flex-row flex-wrap gap-8">
-        {options.map((option) => (
-          <Button key={option.label} variant="secondary" className="grow" {...option} />
-        ))}
-      </View>
-    </Section>
-  );
-}
 
 type AddSheetProps = { dog: Dog; date: LocalDate; today: LocalDate; onClose: () => void };
 
@@ -71,8 +57,8 @@ export function AddSheet({ dog, date, today, onClose }: AddSheetProps): ReactEle
       isSubmitHidden={isMenuShown}
       onClose={onClose}
     >
-      {isMenuShown && isOwner && <MenuSection title="To the plan" options={planOptions} />}
-      {isMenuShown && date <= today && <MenuSection title="Something that happened" options={entryOptions} />}
+      {isMenuShown && isOwner && <TileMenu title="To the plan" options={planOptions} />}
+      {isMenuShown && date <= today && <TileMenu title="Something that happened" options={entryOptions} />}
       {!isMenuShown && <QuickEntryFields form={form} dog={dog} />}
     </FormSheet>
   );

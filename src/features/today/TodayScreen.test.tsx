@@ -39,3 +39,34 @@ test("a helper's Add sheet has quick entries and no plan items", async () => {
   expect(screen.getByRole("button", { name: "Reaction" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Meal" })).toBeNull();
 });
+
+function addSecondDog(dog, householdId) {
+  fakeBackend.addRecord(collections.dogs, {
+    ...dog,
+    id: "juno",
+    name: "Juno",
+    householdId,
+    createdAt: dog.createdAt + 1,
+  });
+  fakeBackend.addRecord(collections.routineItems("juno"), buildRoutineItem({ times: ["07:30", "18:00"] }));
+}
+
+test("the row of the household's other dog opens that dog's day", async () => {
+  const { dog } = signInWithDog();
+  addSecondDog(dog, dog.householdId);
+  await renderApp(routes.today);
+
+  fireEvent.press(await screen.findByText("Juno's day"));
+
+  expect(await screen.findByRole("button", { name: "Juno, switch dog" })).toBeOnTheScreen();
+});
+
+test("the dog switcher shows the progress of another household's dog", async () => {
+  const { dog } = signInWithDog();
+  addSecondDog(dog, "anotherHousehold");
+  await renderApp(routes.today);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Biscuit, switch dog" }));
+
+  expect(await screen.findByText("0 of 2 done today")).toBeOnTheScreen();
+});

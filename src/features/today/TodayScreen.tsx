@@ -21,6 +21,7 @@ import { AddSheet } from "./AddSheet";
 import { DaySummaryCard } from "./DaySummaryCard";
 import { DayToolbar } from "./DayToolbar";
 import { EmptyDay } from "./EmptyDay";
+import { OtherDogRows } from "./OtherDogRows";
 import { QuickEntryList } from "./QuickEntryList";
 import { TaskList } from "./TaskList";
 
@@ -89,6 +90,7 @@ function DogToday({ dog }: { dog: Dog }): ReactElement {
         today={today}
         emptyState={<EmptyDay isPast={date < today} isOwner={isOwner} onAdd={openAddSheet} />}
       />
+      {date === today && <OtherDogRows dog={dog} />}
       <NextSessionRow dog={dog} />
       <QuickEntryList dog={dog} date={date} />
       {/* Lets the last row scroll clear of the Undo toast. */}

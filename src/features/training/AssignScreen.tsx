@@ -46,7 +46,7 @@ function EmptyMethodology(): ReactElement {
     <>
       <EmptyState
         icon="book-open-variant"
-        message="Exercises come from your methodology, which has none yet."
+        message="No exercises to assign yet. Start with ours, or add your own."
       />
       <StarterLibraryButton variant="primary" />
       <Button label="Write an activity" variant="secondary" onPress={openNewActivity} />

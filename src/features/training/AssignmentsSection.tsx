@@ -20,7 +20,7 @@ import {
   type AssignmentState,
 } from "@/domain/training/assignments";
 import { formatSchedule } from "@/domain/training/formatSchedule";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 import { ApplyProgramSheet } from "../programs/ApplyProgramSheet";
 import { RowNote } from "../tasks/RowNote";
 import { AssignmentActionsSheet } from "./AssignmentActionsSheet";

@@ -3,7 +3,7 @@ import { useQuery } from "@/data/useQuery";
 import type { LoadStatus } from "@/domain/loadStatus";
 import { queryElementsByTitle, queryElementsOfTypes } from "@/domain/queries/training";
 import type { ElementType, MethodElement } from "@/domain/records/element";
-import { sortByTitle } from "@/domain/training/sortByTitle";
+import { sortByTitle } from "@/domain/sorting";
 import { matchesSearch } from "@/domain/typedInput";
 import { useCurrentUser } from "../account/CurrentUserContext";
 
