@@ -9,7 +9,7 @@ import { seedDraft, seedQuickEntry, seedSession, seedVisit } from "../../dev/see
 import { seedTrainer } from "../../dev/seed/users";
 import { updateQuickEntryFlag } from "../../functions/src/sessions/updateFlags";
 import { expect, getButton, getField, getVisibleText, test } from "../e2e/fixtures";
-import { inspectScreen, LONG_DOG_NAME, LONG_PERSON_NAME, LONG_TITLE } from "./inspectScreen";
+import { inspectScreen, inspectSheet, LONG_DOG_NAME, LONG_PERSON_NAME, LONG_TITLE } from "./inspectScreen";
 
 async function inspectAt(page: Page, landmark: Locator, name: string) {
   await expect(landmark).toBeVisible();
@@ -104,6 +104,7 @@ test("notes, the draft and recaps", async ({ openApp }) => {
   await getButton(page, "Record a voice note").click();
   await inspectAt(page, page.getByRole("timer").filter({ hasNotText: "0:00" }), "notes-recording");
   await getButton(page, "Stop recording").click();
+  await inspectSheet(page, "Delete the voice note", "coaching-delete-voice-note");
   await getField(page, "Notes").fill("Sit is at level 2. Settle on mat twice a day.");
   await seedDraft(dog, session, { state: "generating" });
   await inspectAt(page, getVisibleText(page, "Drafting from your notes"), "notes-generating");

@@ -1,6 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
-import { expect, test } from "../e2e/fixtures";
+import { expect, getButton, test } from "../e2e/fixtures";
 
 const RESIZE_WAIT_MS = 300;
 const VIEWPORTS = [
@@ -48,4 +48,12 @@ export async function inspectScreen(page: Page, name: string) {
     await waitForPaint(page);
     await inspect(page, name, colorScheme);
   }
+}
+
+/** Opens a sheet with the button `buttonName`, inspects it and closes it. */
+export async function inspectSheet(page: Page, buttonName: string, name: string) {
+  await getButton(page, buttonName).click();
+  await expect(getButton(page, "Close").last()).toBeVisible();
+  await inspectScreen(page, name);
+  await getButton(page, "Close").last().click();
 }

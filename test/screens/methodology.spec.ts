@@ -19,6 +19,9 @@ test("methodology list", async ({ openApp }) => {
   await getField(page, "Search your methodology").fill("leash");
   await expect(getVisibleText(page, "Loose-leash walking")).toBeVisible();
   await inspectScreen(page, "methodology-search");
+  await getField(page, "Search your methodology").fill("xylophone");
+  await expect(getVisibleText(page, "Nothing matches that.")).toBeVisible();
+  await inspectScreen(page, "methodology-search-empty");
 });
 
 test("a self-trainer's first element", async ({ openApp }) => {
@@ -74,6 +77,10 @@ test("import and review", async ({ openApp }) => {
 
   await expect(getButton(page, "Accept all")).toBeVisible();
   await inspectScreen(page, "import-review");
+  await getButton(page, "Edit Hand touch").click();
+  await expect(getField(page, "Step 1")).toBeEditable();
+  await inspectScreen(page, "import-edit-proposal");
+  await getButton(page, "Back").click();
   await getButton(page, "Accept Hand touch").click();
   await inspectScreen(page, "import-review-accepted");
   await getButton(page, "Save 1 to your methodology").click();

@@ -6,12 +6,13 @@ import { getDogDate, seedClientFamily, seedDog, seedHousehold } from "../../dev/
 import { seedHistory } from "../../dev/seed/history";
 import { PILL_FIELDS } from "../../dev/seed/logs";
 import { seedAssignment, seedElement, seedRecord, seedRoutineItem } from "../../dev/seed/plans";
-import { seedTrainer } from "../../dev/seed/users";
+import { seedTrainer, seedUser } from "../../dev/seed/users";
 import { PUSH_OPT_IN_KEY } from "../../dev/standIns/push/testOptIn";
 import { commitWrites, getRecord, updateRecord } from "../../functions/src/core/database";
+import { updateDogAccess } from "../../functions/src/dogs/dogRecords";
 import { expect, getButton, getField, getVisibleText, setOnline, test } from "../e2e/fixtures";
 import { getRadio, getReminderBanner, getTaskRow, openTaskRow, startClockAt } from "../e2e/todayPage";
-import { inspectScreen, LONG_DOG_NAME, LONG_PERSON_NAME, LONG_TITLE } from "./inspectScreen";
+import { inspectScreen, inspectSheet, LONG_DOG_NAME, LONG_PERSON_NAME, LONG_TITLE } from "./inspectScreen";
 
 const SAFETY = {
   triggers: "Scooters, and dogs within ten meters.",
@@ -65,12 +66,6 @@ async function seedDayWithWarnings(dog, owner) {
   });
 }
 
-async function inspectSheet(page, buttonName, screenName) {
-  await getButton(page, buttonName).click();
-  await inspectScreen(page, screenName);
-  await getButton(page, "Close").click();
-}
-
 test("a full day", async ({ openApp }) => {
   const page = await openApp(await seedFullDay());
   await expect(getVisibleText(page, "Next milestone")).toBeVisible();
@@ -96,9 +91,48 @@ test("a full day", async ({ openApp }) => {
   await inspectScreen(page, "today-exercise");
   for (const name of ["Practice", "Got it", "Not yet", "Got it"]) await getButton(page, name).click();
   await inspectScreen(page, "today-practice");
+  await inspectSheet(page, "Back", "today-discard-changes");
   await getButton(page, "Finish and log").click();
   await getRadio(page, "OK").click();
   await inspectScreen(page, "today-log-sheet");
+  await getButton(page, "Save").click();
+  await page.getByTestId("log-row").scrollIntoViewIfNeeded();
+  await inspectScreen(page, "today-exercise-logged");
+  await getButton(page, "Practice").click();
+  await inspectSheet(page, "Finish and log", "today-extra-practice");
+});
+
+test("a walker's dogs, a past day and a refused log", async ({ openApp }) => {
+  const walker = await seedUser({ displayName: "Priya Nair" });
+  const page = await openApp(walker);
+  await expect(getButton(page, "Add your dog")).toBeVisible();
+  await inspectScreen(page, "today-no-dog");
+
+  const household = await seedHousehold({
+    name: LONG_PERSON_NAME,
+    owner: await seedUser(),
+    helpers: [walker],
+  });
+  const dog = await seedDog(household, { ageDays: 7 });
+  await seedRoutineItem(dog);
+  await seedHistory(dog, (_, daysAgo) => (daysAgo > 0 ? { by: walker } : null));
+  await seedRoutineItem(await seedDog(household, { name: LONG_DOG_NAME }));
+  await getButton(page, "Previous week").click();
+  await expect(getTaskRow(page, "Breakfast")).toContainText("Done by Priya");
+  await inspectScreen(page, "today-past");
+  await getButton(page, "Back to today").click();
+  await expect(getVisibleText(page, "0 of 1 done today")).toBeVisible();
+  await inspectScreen(page, "today-two-dogs");
+  await inspectSheet(page, "Biscuit, switch dog", "today-dog-switcher");
+
+  await setOnline(page, false);
+  await getButton(page, "Log Breakfast").click();
+  await commitWrites((writer) => updateDogAccess(writer, dog.id, { memberIds: [dog.ownerId] }));
+  await setOnline(page, true);
+  await expect(getButton(page, `${LONG_DOG_NAME}, switch dog`)).toBeVisible();
+  await expect(getButton(page, "Review")).toBeVisible();
+  await inspectScreen(page, "today-refused-banner");
+  await inspectSheet(page, "Review", "today-refused-writes");
 });
 
 test("an empty day, warnings and long names", async ({ openApp }) => {

@@ -8,7 +8,7 @@ import { seedInvitedClient } from "../../dev/seed/invites";
 import { seedAssignment, seedElement, seedRecord, seedRoutineItem } from "../../dev/seed/plans";
 import { seedMilestone, seedSkillLevel } from "../../dev/seed/progress";
 import { expect, getButton, getField, getVisibleText, test } from "../e2e/fixtures";
-import { inspectScreen, LONG_DOG_NAME, LONG_TITLE } from "./inspectScreen";
+import { inspectScreen, inspectSheet, LONG_DOG_NAME, LONG_TITLE } from "./inspectScreen";
 
 /** Scrolls `text` into view once it appears, then inspects the screen. */
 async function inspectAtText(page: Page, text: string | RegExp, name: string) {
@@ -57,17 +57,20 @@ test("a client dog's training page and its sheets", async ({ openApp }) => {
 
   await getButton(page, /^Settle on the mat/).click();
   await inspectAtText(page, "Steps and questions", "assignment-actions");
+  await inspectSheet(page, "Remove from the plan", "training-remove-assignment");
   await getButton(page, /^Tailor for/).click();
   await inspectAtText(page, "How often", "tailor");
-  await inspectAtText(page, "Step 1 of 3", "tailor-steps");
+  await inspectAtText(page, /^Last day/, "tailor-end");
   await getButton(page, "Back").click();
 
   await getButton(page, /^Sit, level 2/).click();
   await inspectAtText(page, "Comment", "skill-level");
+  await inspectSheet(page, "Remove this skill", "training-remove-skill");
   await closeSheet(page);
   await inspectAtText(page, /^Milestones$/, "page-milestones");
   await getButton(page, /^Calm greetings/).click();
   await inspectAtText(page, "Move up", "milestone-actions");
+  await inspectSheet(page, "Delete milestone", "training-delete-milestone");
   await getButton(page, "Edit").click();
   await inspectAtText(page, "Edit milestone", "milestone-form");
   await getButton(page, "Add a skill to reach").click();
@@ -88,6 +91,9 @@ test("a client dog's training page and its sheets", async ({ openApp }) => {
   await getButton(page, "Save program").click();
   await getButton(page, "Your programs").click();
   await inspectAtText(page, "3 exercises and 3 milestones", "programs");
+  await getButton(page, /^Foundations for dogs/).click();
+  await inspectSheet(page, "Delete program", "training-delete-program");
+  await getButton(page, "Back").click();
   await getButton(page, "Back").click();
   await getButton(page, "Apply a program").click();
   await inspectAtText(page, "3 exercises and 3 milestones", "apply-program");
