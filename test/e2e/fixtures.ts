@@ -24,12 +24,14 @@ type Fixtures = {
 /** Chromium itself logs each request that the server refuses, such as a wrong password or a paywall. */
 export const REFUSED_REQUEST_ERROR = /Failed to load resource: the server responded with a status of 4\d\d/;
 const OFFLINE_REQUEST_ERROR = /Failed to load resource: net::ERR_INTERNET_DISCONNECTED/;
+/** The emulator can lose a channel's session just after it starts. The SDK then opens a new channel. */
+const LOST_CHANNEL_ERROR = /status of 400 .*Firestore\/(Listen|Write)\/channel.*&RID=rpc&/;
 
 initializeAdmin();
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  expectedConsoleErrors: async ({}, provide) => provide([OFFLINE_REQUEST_ERROR]),
+  expectedConsoleErrors: async ({}, provide) => provide([OFFLINE_REQUEST_ERROR, LOST_CHANNEL_ERROR]),
   openApp: async ({ browser, expectedConsoleErrors }, provide) => {
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];

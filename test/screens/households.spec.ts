@@ -88,6 +88,8 @@ test("an invite as its recipient sees it", async ({ openApp }) => {
   await inspectWhenShown(signedOutPage, "couldn't find", "invite-unknown");
   await signedOutPage.goto(routes.pasteInvite);
   await getButton(signedOutPage, "Continue").click();
+  await expect(signedOutPage.getByRole("alert")).toHaveText("Paste your invite link.");
+  await getField(signedOutPage, "Invite link").fill("https://app.treatpouch.test/inv");
   await inspectWhenShown(signedOutPage, "isn't a whole invite link", "invite-paste");
 
   const page = await openApp(family.owner, routes.invite(client.invite.token));
