@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createMemoryStorage } from "../../../test/unit/memoryStorage";
+import { outboxSlice } from "../outbox/outboxSlice";
 import { openPersistedStore } from "../store";
 import {
   CONNECT_TIMEOUT_MS,
@@ -104,4 +105,33 @@ test("a recheck restarts only the listener of a missing document", async () => {
   });
   registry.recheckMissingDocuments();
   expect([observers.length, startListener.mock.calls.length]).toEqual([1, 2]);
+});
+
+test.each([
+  ["accepted", outboxSlice.actions.removeWrite("write1")],
+  ["refused", outboxSlice.actions.setRefused({ writeId: "write1", isRefused: true })],
+])("the listener of a document that is being saved starts once the write is %s", async (_, finishWrite) => {
+  const { store } = await openPersistedStore("sam", createMemoryStorage());
+  const documentTarget = { path: "users/sam/elements", documentId: "touch" };
+  store.dispatch(
+    outboxSlice.actions.appendWrite({
+      ...documentTarget,
+      id: "write1",
+      operation: "set",
+      fields: {},
+      description: "",
+    }),
+  );
+  const startListener = vi.fn(() => vi.fn());
+  createListenerRegistry(store).subscribe({
+    key: "touch",
+    target: documentTarget,
+    keepOffline: false,
+    startListener,
+  });
+  expect(startListener).not.toHaveBeenCalled();
+
+  store.dispatch(finishWrite);
+
+  expect(startListener).toHaveBeenCalledOnce();
 });

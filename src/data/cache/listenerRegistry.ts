@@ -59,12 +59,30 @@ export function createListenerRegistry(store: AccountStore): ListenerRegistry {
     listener.statusTimer = setTimeout(callback, delayMs);
   }
 
+  function hasUnsentSet({ path, documentId }: Target): boolean {
+    const { writes } = store.getState().outbox;
+    return writes.some(
+      (write) =>
+        write.operation === "set" &&
+        !write.isRefused &&
+        write.path === path &&
+        write.documentId === documentId,
+    );
+  }
+
   function restartListener(listener: Listener): void {
-    const { key, startListener } = listener.subscription;
+    const { key, target, startListener } = listener.subscription;
     const startConnectTimeout = (): void =>
       setStatusTimer(listener, () => reportInterruption(key, "failed"), CONNECT_TIMEOUT_MS);
     listener.stop?.();
     startConnectTimeout();
+    // A listener that starts during its document's creation can hide that document from queries too.
+    if (hasUnsentSet(target)) {
+      listener.stop = store.subscribe(() => {
+        if (!hasUnsentSet(target)) restartListener(listener);
+      });
+      return;
+    }
     listener.stop = startListener({
       onRecords(records) {
         clearTimeout(listener.statusTimer);
