@@ -1,4 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
+import { collections } from "@/domain/collections";
 import { routes } from "@/domain/routes";
 import { seedClientFamily, seedDog, seedHousehold } from "../../dev/seed/dogs";
 import { seedHistory } from "../../dev/seed/history";
@@ -8,6 +9,7 @@ import { seedSkillLevel } from "../../dev/seed/progress";
 import { seedDraft, seedQuickEntry, seedSession, seedVisit } from "../../dev/seed/sessions";
 import { seedTrainer } from "../../dev/seed/users";
 import { updateQuickEntryFlag } from "../../functions/src/sessions/updateFlags";
+import { findRecord } from "../../functions/src/core/database";
 import { expect, getButton, getField, getVisibleText, test } from "../e2e/fixtures";
 import { inspectScreen, inspectSheet, LONG_DOG_NAME, LONG_PERSON_NAME, LONG_TITLE } from "./inspectScreen";
 
@@ -106,7 +108,10 @@ test("notes, the draft and recaps", async ({ openApp }) => {
   await getButton(page, "Stop recording").click();
   await inspectSheet(page, "Delete the voice note", "coaching-delete-voice-note");
   await getField(page, "Notes").fill("Sit is at level 2. Settle on mat twice a day.");
+  await expect.poll(() => findRecord(collections.sessionNotes(trainer.id), session.id)).not.toBeNull();
   await seedDraft(dog, session, { state: "generating" });
+  // Seeding bypasses the callable, after which the app rechecks a missing draft.
+  await page.reload();
   await inspectAt(page, getVisibleText(page, "Drafting from your notes"), "notes-generating");
   await seedDraft(dog, session, { state: "failed" });
   await inspectAt(page, getButton(page, "Try the assistant again"), "notes-failed");
