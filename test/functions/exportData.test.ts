@@ -1,16 +1,16 @@
 import { beforeAll, expect, test } from "vitest";
-import { exportDataCallable } from "@/domain/callables/accounts";
 import { archiveDogCallable } from "@/domain/callables/dogs";
 import { acceptInviteCallable } from "@/domain/callables/invites";
 import { collections } from "@/domain/collections";
 import { seedDog, seedFamily } from "../../dev/seed/dogs";
 import { seedInvitedClient } from "../../dev/seed/invites";
-import { seedRecord } from "../../dev/seed/plans";
+import { seedRecord, seedRecords } from "../../dev/seed/plans";
 import { buildElement } from "../../dev/seed/records";
 import { seedTrainer, seedUser, type SeededUser } from "../../dev/seed/users";
-import { commitWrites, setRecord } from "../../functions/src/core/database";
+import { commitWrites } from "../../functions/src/core/database";
 import { updateDogAccess } from "../../functions/src/dogs/dogRecords";
 import { getUserText, seedActiveClient, seedFlaggedEntry } from "../support/activeClient";
+import { downloadExportPages } from "../support/downloadExportPages";
 import { callAs } from "../support/server";
 
 let client: Awaited<ReturnType<typeof seedActiveClient>>;
@@ -19,18 +19,8 @@ beforeAll(async () => {
   client = await seedActiveClient();
 });
 
-async function downloadPages(user: SeededUser, cursor = null) {
-  const pages = [];
-  do {
-    const page = await callAs(user, exportDataCallable, { cursor });
-    pages.push(page.text);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return pages;
-}
-
 async function downloadExport(user: SeededUser) {
-  return JSON.parse((await downloadPages(user)).join(""));
+  return JSON.parse((await downloadExportPages(user)).join(""));
 }
 
 test("an owner's export has their profile and their dog's whole history", async () => {
@@ -112,22 +102,17 @@ test("a former helper gets their own entries without the dog", async () => {
 test("a cursor that names someone else's dog returns nothing of it", async () => {
   const cursor = { sectionKey: `dogs/${client.dog.id}/logs`, afterId: null };
 
-  expect((await downloadPages(await seedTrainer(), cursor)).join("")).not.toContain(client.dog.id);
+  expect((await downloadExportPages(await seedTrainer(), cursor)).join("")).not.toContain(client.dog.id);
 });
 
 test("a large methodology arrives complete, in pages of bounded size", async () => {
   const trainer = await seedTrainer();
   const elementIds = Array.from({ length: 600 }, (_, index) => `element${1000 + index}`);
-  const elements = elementIds.map((id) => buildElement({ id, body: "x".repeat(8_000) }));
-  // The emulator rejects a commit above 4 MB.
-  for (const batch of [elements.slice(0, 300), elements.slice(300)]) {
-    await commitWrites((writer) =>
-      batch.forEach((element) => setRecord(writer, collections.elements(trainer.id), element)),
-    );
-  }
+  const elements = elementIds.map((id) => buildElement({ id, body: "x".repeat(2_500) }));
+  await seedRecords(collections.elements(trainer.id), elements);
 
-  const pages = await downloadPages(trainer);
+  const pages = await downloadExportPages(trainer);
 
-  expect(pages.map((page) => page.length < 4_100_000)).toEqual([true, true]);
+  expect(pages.map((page) => page.length < 1_100_000)).toEqual([true, true]);
   expect(JSON.parse(pages.join("")).methodology.map(({ id }) => id)).toEqual(elementIds);
 });

@@ -7,8 +7,8 @@ import { defineHandler } from "../../core/handler";
 import { listExportSections } from "./exportSections";
 import { serializeSections, type PageLimits } from "./serializeSections";
 
-/** Keeps a response well below the 32 MB limit even at three bytes a character, and a call to seconds. */
-const PAGE_LIMITS: PageLimits = { maxTextLength: 4_000_000, maxSectionCount: 250 };
+/** Keeps a call to about a second, so that the progress bar advances and a phone parses little at a time. */
+const PAGE_LIMITS: PageLimits = { maxTextLength: 1_000_000, maxSectionCount: 120 };
 
 const START_CURSOR: ExportCursor = { sectionKey: "", afterId: null };
 

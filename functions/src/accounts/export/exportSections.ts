@@ -1,4 +1,4 @@
-import type { Query } from "firebase-admin/firestore";
+import type { Query, QuerySnapshot } from "firebase-admin/firestore";
 import { collections, type Collection } from "@/domain/collections";
 import { queryAllOwnedDogs, queryAuthoredRecaps, queryUserFeedback } from "@/domain/queries/accounts";
 import { queryClientHouseholds, queryMemberDogs, queryMemberHouseholds } from "@/domain/queries/dogs";
@@ -9,10 +9,13 @@ import { buildGroupQuery } from "../groupQuery";
 
 type ExportRecord = { id: string };
 
-/** One array of the exported JSON object. `readRecords` yields in id order, starting after `afterId`. */
+export type ExportRecords = AsyncIterable<ExportRecord> | Iterable<ExportRecord>;
+
+/** One array of the exported JSON object. */
 export type ExportSection = {
   key: string;
-  readRecords: (afterId: string | null) => AsyncIterable<ExportRecord> | Iterable<ExportRecord>;
+  /** Resolves after the first query, to the records after `afterId` in id order. */
+  openRecords: (afterId: string | null) => Promise<ExportRecords>;
 };
 
 const QUERY_PAGE_SIZE = 250;
@@ -33,16 +36,20 @@ const SHARED_DOG_COLLECTIONS = [
 
 /** A collection-group query is ordered by document path, so `idProperty` is "path" for one. */
 function createQuerySection(key: string, query: Query, idProperty: "id" | "path" = "id"): ExportSection {
-  const firstPage = query.orderBy("__name__").limit(QUERY_PAGE_SIZE);
+  const pageQuery = query.orderBy("__name__").limit(QUERY_PAGE_SIZE);
+  async function* iterateRecords(startPage: QuerySnapshot): AsyncIterable<ExportRecord> {
+    let page = startPage;
+    for (;;) {
+      yield* page.docs.map((document) => ({ id: document.ref[idProperty], ...document.data() }));
+      if (page.size < QUERY_PAGE_SIZE) return;
+      page = await pageQuery.startAfter(page.docs.at(-1)).get();
+    }
+  }
   return {
     key,
-    async *readRecords(afterId) {
-      let page = await (afterId === null ? firstPage : firstPage.startAfter(afterId)).get();
-      for (;;) {
-        yield* page.docs.map((document) => ({ id: document.ref[idProperty], ...document.data() }));
-        if (page.size < QUERY_PAGE_SIZE) return;
-        page = await firstPage.startAfter(page.docs.at(-1)).get();
-      }
+    async openRecords(afterId) {
+      const startQuery = afterId === null ? pageQuery : pageQuery.startAfter(afterId);
+      return iterateRecords(await startQuery.get());
     },
   };
 }
@@ -55,7 +62,7 @@ function listDogSections(dog: Dog, userId: string): ExportSection[] {
   const recapsQuery =
     dog.ownerId === userId ? { collection: collections.recaps(dog.id) } : queryAuthoredRecaps(dog.id, userId);
   return [
-    { key: `dogs/${dog.id}`, readRecords: (afterId) => (afterId === null ? [dog] : []) },
+    { key: `dogs/${dog.id}`, openRecords: async (afterId) => (afterId === null ? [dog] : []) },
     createQuerySection(`dogs/${dog.id}/recaps`, buildQuery(recapsQuery)),
     ...SHARED_DOG_COLLECTIONS.map((name) =>
       createCollectionSection(`dogs/${dog.id}/${name}`, collections[name](dog.id)),

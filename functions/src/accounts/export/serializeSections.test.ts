@@ -1,18 +1,25 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
-import { serializeSections } from "./serializeSections";
+import { expect, test, vi } from "vitest";
+import { CONCURRENT_SECTION_COUNT, serializeSections } from "./serializeSections";
+
+const START_CURSOR = { sectionKey: "", afterId: null };
+
+function createRecordsByKey(sectionCount) {
+  const keys = Array.from({ length: sectionCount }, (_, index) => `section${String(index).padStart(3, "0")}`);
+  return Object.fromEntries(keys.map((key) => [key, [{ id: `${key}Record` }]]));
+}
 
 function createSections(recordsByKey) {
   return Object.entries(recordsByKey).map(([key, records]) => ({
     key,
-    readRecords: (afterId) => records.filter(({ id }) => afterId === null || id > afterId),
+    openRecords: vi.fn(async (afterId) => records.filter(({ id }) => afterId === null || id > afterId)),
   }));
 }
 
 /** Reads every page, asking `getSections` for the sections before each, and parses the joined text. */
 async function parseAllPages(getSections, limits) {
   const pages = [];
-  let cursor = { sectionKey: "", afterId: null };
+  let cursor = START_CURSOR;
   while (cursor) {
     const page = await serializeSections(getSections(pages.length), cursor, limits);
     pages.push(page.text);
@@ -52,4 +59,24 @@ test("the JSON stays valid when a half-exported section disappears", async () =>
   );
 
   expect(result).toEqual({ header: 1, logs: [{ id: "log1" }], notices });
+});
+
+test("sections keep their order across batches", async () => {
+  const recordsByKey = createRecordsByKey(2 * CONCURRENT_SECTION_COUNT + 1);
+
+  const result = await parseAllPages(() => createSections(recordsByKey), {
+    maxTextLength: 10_000,
+    maxSectionCount: 100,
+  });
+
+  expect(Object.entries(result)).toEqual(Object.entries({ header: 1, ...recordsByKey }));
+});
+
+test("a full page opens no section beyond its current batch", async () => {
+  const sections = createSections(createRecordsByKey(3 * CONCURRENT_SECTION_COUNT));
+
+  await serializeSections(sections, START_CURSOR, { maxTextLength: 1, maxSectionCount: 100 });
+
+  const openedSections = sections.filter(({ openRecords }) => openRecords.mock.calls.length > 0);
+  expect(openedSections).toHaveLength(CONCURRENT_SECTION_COUNT);
 });
