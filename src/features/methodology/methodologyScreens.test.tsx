@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { collections } from "@/domain/collections";
 import { routes } from "@/domain/routes";
 import { buildElement } from "../../../dev/seed/records";
@@ -10,7 +10,10 @@ jest.mock("@/device/pickDocument", () => ({
 }));
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 test("a new activity is saved with its pasted steps and without blank ones", async () => {
