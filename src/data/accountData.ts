@@ -46,6 +46,7 @@ export async function openAccountData(userId: string): Promise<void> {
   const outbox = createOutbox(persistedStore, createFirestoreSender(userId));
   const stopWatchingConnectivity = isOnlineObservable.subscribe(() => void applyConnectivity());
   const appStateSubscription = AppState.addEventListener("change", (state) => {
+    listeners.setIsInForeground(state === "active");
     if (state === "active") retrySync();
     else void persistedStore.persistor.flush();
   });

@@ -50,10 +50,11 @@ export const cacheSlice = createSlice({
     },
     interruptConnection(
       state,
-      { payload }: KeyedAction<{ connection: Exclude<Connection, "live">; nowMs: number }>,
+      { payload }: KeyedAction<{ connection: Exclude<Connection, "live">; lastSyncMs: number }>,
     ) {
       const entry = state.entries[payload.key];
-      if (entry && state.connections[payload.key] === "live") entry.syncedAt = payload.nowMs;
+      if (entry && state.connections[payload.key] === "live")
+        entry.syncedAt = Math.max(entry.syncedAt ?? 0, payload.lastSyncMs);
       state.connections[payload.key] = payload.connection;
     },
     clearEntry(state, { payload }: KeyedAction) {

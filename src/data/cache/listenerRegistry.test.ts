@@ -9,6 +9,7 @@ import {
   type ListenerObserver,
 } from "./listenerRegistry";
 import { createQuerySelector } from "./querySelector";
+import { DISCONNECT_DETECTION_MS } from "./syncClock";
 
 const target = { path: "dogs/biscuit/logs" };
 
@@ -80,6 +81,47 @@ test("a lost connection keeps the records and reports when they were last in syn
     hasFailed: true,
     staleSince: disconnectedAt,
   });
+});
+
+function suspendApp(registry, durationMs) {
+  registry.setIsInForeground(false);
+  vi.advanceTimersByTime(durationMs);
+  registry.setIsInForeground(true);
+}
+
+test.each([1, 2])(
+  "a disconnect noticed after %i suspensions dates from the first",
+  async (suspensionCount) => {
+    const { registry, observers, getResult } = await subscribeWithOneRecord();
+    vi.advanceTimersByTime(5_000);
+    const suspendedAt = Date.now();
+    for (let index = 0; index < suspensionCount; index += 1) suspendApp(registry, 40 * 60_000);
+    vi.advanceTimersByTime(10_000);
+
+    observers[0].onDisconnect();
+
+    expect(getResult().staleSince).toBe(suspendedAt);
+  },
+);
+
+test("records that arrive after a suspension count as a sync", async () => {
+  const { registry, observers, getResult } = await subscribeWithOneRecord();
+  suspendApp(registry, 40 * 60_000);
+  observers[0].onRecords([]);
+
+  observers[0].onDisconnect();
+
+  expect(getResult().staleSince).toBe(Date.now());
+});
+
+test("a disconnect long after a suspension dates from the disconnect", async () => {
+  const { registry, observers, getResult } = await subscribeWithOneRecord();
+  suspendApp(registry, 40 * 60_000);
+  vi.advanceTimersByTime(DISCONNECT_DETECTION_MS);
+
+  observers[0].onDisconnect();
+
+  expect(getResult().staleSince).toBe(Date.now());
 });
 
 test("a refusal drops the cached records", async () => {

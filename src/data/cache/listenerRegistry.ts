@@ -1,6 +1,7 @@
 import { getBackoffDelayMs } from "@/domain/backoff";
 import type { AccountStore } from "../store";
 import { cacheSlice } from "./cacheSlice";
+import { createSyncClock, type SyncClock } from "./syncClock";
 import { isTargetWithin, type CachedRecord, type Target } from "./target";
 
 /** A listener outlives its last subscriber by this long, so that going back to a screen costs no reads. */
@@ -30,6 +31,7 @@ export type ListenerRegistry = {
   retryFailed: () => void;
   /** Restarts each listener whose document was last reported as missing. `listenToDocument` gives the reason. */
   recheckMissingDocuments: () => void;
+  setIsInForeground: SyncClock["setIsInForeground"];
   closeAll: () => void;
 };
 
@@ -49,9 +51,10 @@ type Listener = {
 export function createListenerRegistry(store: AccountStore): ListenerRegistry {
   const { actions } = cacheSlice;
   const listeners = new Map<string, Listener>();
+  const { getLastSyncMs, setIsInForeground } = createSyncClock();
 
   function reportInterruption(key: string, connection: "connecting" | "failed"): void {
-    store.dispatch(actions.interruptConnection({ key, connection, nowMs: Date.now() }));
+    store.dispatch(actions.interruptConnection({ key, connection, lastSyncMs: getLastSyncMs() }));
   }
 
   function setStatusTimer(listener: Listener, callback: () => void, delayMs: number): void {
@@ -155,6 +158,7 @@ export function createListenerRegistry(store: AccountStore): ListenerRegistry {
     },
     retryFailed: () => [...listeners.values()].filter(hasFailed).forEach(restartListener),
     recheckMissingDocuments: () => [...listeners.values()].filter(isDocumentMissing).forEach(restartListener),
+    setIsInForeground,
     closeAll: () => listeners.forEach(closeListener),
   };
 }
