@@ -116,6 +116,15 @@ test("a given dose stays given when its time is removed in one edit and added ba
   expect(listDoses(restored, logs)).toEqual(["08:00 done", "20:00 pending"]);
 });
 
+test("a given dose stays given when its time is moved in one edit and added back in the next", () => {
+  const item = buildMedication("08:00");
+  const logs = logFirstDose(item);
+  const moved = editTimes(item, [["20:00", "slot1"]], logs);
+  const restored = editTimes(moved, [["20:00", "slot1"], ["08:00"]], logs);
+
+  expect(listDoses(restored, logs)).toEqual(["08:00 done", "20:00 pending"]);
+});
+
 test("an edit gives distinct slot ids, and new ones only for additional times", () => {
   const timesArbitrary = fc
     .tuple(fc.uniqueArray(fc.nat(23), { minLength: 1, maxLength: 9 }), fc.nat(3))

@@ -16,12 +16,17 @@ function sortByTime<Item extends Timed>(items: Item[]): Item[] {
   return [...items].sort((first, second) => getSortMinute(first) - getSortMinute(second));
 }
 
-/** The item's slots, and those that were logged today and removed by an earlier edit. */
+/**
+ * The item's slots. One that was logged today has the time of its log, even if an earlier edit moved or removed
+ * it. An untimed slot stays untimed, because its log's time came from an arrangement.
+ */
 export function listReusableSlots(item: RoutineItem, todayLogs: Log[]): Slot[] {
   const loggedSlots = listActiveLogs(todayLogs)
     .filter(({ task }) => task.sourceId === item.id)
     .map(({ task }) => ({ id: task.slotId, time: task.scheduledTime }));
-  return [...new Map([...loggedSlots, ...item.slots].map((slot) => [slot.id, slot])).values()];
+  const untimedSlots = item.slots.filter(({ time }) => time === null);
+  const slotsById = new Map([...item.slots, ...loggedSlots, ...untimedSlots].map((slot) => [slot.id, slot]));
+  return [...slotsById.values()];
 }
 
 type Pair = [input: SlotInput, slot: Slot];

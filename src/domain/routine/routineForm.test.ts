@@ -1,12 +1,8 @@
 import { expect, test } from "vitest";
 import { buildRoutineItem } from "../../../dev/seed/records";
 import { choosePreset, createDailyItem, type RoutineKind } from "./routineDefaults";
-import {
-  changeFormKind,
-  createRoutineFormSchema,
-  createRoutineFormValues,
-  type RoutineFormValues,
-} from "./routineForm";
+import { changeFormKind, createRoutineFormValues, type RoutineFormValues } from "./routineForm";
+import { createRoutineFormSchema } from "./routineFormSchema";
 
 const TODAY = "2027-03-01";
 
@@ -18,7 +14,8 @@ const MEAL = createDefaultItem("meal");
 const MEAL_VALUES = createRoutineFormValues(MEAL, TODAY);
 
 function listErrorPaths(changes: Partial<RoutineFormValues>) {
-  const result = createRoutineFormSchema(MEAL, TODAY).safeParse({ ...MEAL_VALUES, ...changes });
+  const schema = createRoutineFormSchema(MEAL, { today: TODAY, isLateDoseGivenToday: false });
+  const result = schema.safeParse({ ...MEAL_VALUES, ...changes });
   return result.error?.issues.map((issue) => issue.path.join(".")) ?? [];
 }
 

@@ -1,18 +1,12 @@
 import { z } from "zod";
 import { getWeekday, type LocalDate } from "../dates";
-import { dateSchema, shortTextSchema, weekdaysSchema } from "../records/fields";
-import {
-  recurrenceSchema,
-  routineItemSchema,
-  slotSchema,
-  type Recurrence,
-  type RoutineItem,
-} from "../records/plan";
+import { dateSchema, shortTextSchema } from "../records/fields";
+import { routineItemSchema, slotSchema, type Recurrence, type RoutineItem } from "../records/plan";
 
 const itemShape = routineItemSchema.shape;
 
 /** The form keeps the fields of every recurrence type, so that switching between types loses nothing. */
-const routineFieldsSchema = z.object({
+export const routineFieldsSchema = z.object({
   kind: itemShape.kind,
   title: shortTextSchema.min(1, "Enter a name."),
   dose: shortTextSchema,
@@ -74,57 +68,4 @@ export function parseRecurrence({ recurrenceType: type, ...values }: RoutineForm
   if (type === "weekdays") return { type, daysOfWeek: [...values.daysOfWeek].sort() };
   if (type === "interval") return { type, intervalDays: Number(values.intervalDays.normalize("NFKC")) };
   return { type };
-}
-
-type Issue = { path: (string | number)[]; message: string };
-
-function listDuplicateTimeIssues({ slots }: RoutineFormValues): Issue[] {
-  return slots.flatMap(({ time }, index) =>
-    time !== null && slots.slice(0, index).some((slot) => slot.time === time)
-      ? [{ path: ["slots", index, "time"], message: "This time is already listed." }]
-      : [],
-  );
-}
-
-function listRecurrenceIssues(values: RoutineFormValues): Issue[] {
-  if (recurrenceSchema.safeParse(parseRecurrence(values)).success) return [];
-  if (values.recurrenceType === "interval") {
-    return [{ path: ["intervalDays"], message: "Enter a whole number from 2 to 366." }];
-  }
-  const issues = weekdaysSchema.safeParse(values.daysOfWeek).error?.issues ?? [];
-  return issues.map(({ message }) => ({ path: ["daysOfWeek"], message }));
-}
-
-function listDateIssues(
-  { recurrenceType, date, startDate, endDate }: RoutineFormValues,
-  minLastDate: LocalDate,
-): Issue[] {
-  const pastDateMessage = "Choose today or a later day.";
-  if (recurrenceType === "once") {
-    return date === null || date < minLastDate ? [{ path: ["date"], message: pastDateMessage }] : [];
-  }
-  if (startDate === null) return [{ path: ["startDate"], message: "Choose a date." }];
-  if (endDate === null) return [];
-  if (endDate < startDate)
-    return [{ path: ["endDate"], message: "The last day can't be before the first day." }];
-  return endDate < minLastDate ? [{ path: ["endDate"], message: pastDateMessage }] : [];
-}
-
-/** A plan change affects no date before `today`, so only an item that has already ended can end before it. */
-export function createRoutineFormSchema(
-  original: RoutineItem,
-  today: LocalDate,
-): z.ZodType<RoutineFormValues, RoutineFormValues> {
-  const minLastDate = original.endDate !== null && original.endDate < today ? original.endDate : today;
-  return routineFieldsSchema.superRefine((values, context) => {
-    const issues = [
-      ...listDuplicateTimeIssues(values),
-      ...listRecurrenceIssues(values),
-      ...listDateIssues(values, minLastDate),
-    ];
-    if (values.kind === "medication" && values.dose === "") {
-      issues.push({ path: ["dose"], message: "Enter the dose, as the label gives it." });
-    }
-    issues.forEach((issue) => context.addIssue({ code: "custom", ...issue }));
-  });
 }

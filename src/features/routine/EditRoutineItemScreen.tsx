@@ -7,6 +7,7 @@ import { useQuery } from "@/data/useQuery";
 import { deleteRecord } from "@/data/writes";
 import { useToday } from "@/device/clock";
 import { collections } from "@/domain/collections";
+import { isCompleted } from "@/domain/day/foldLogs";
 import { queryLogs } from "@/domain/queries/day";
 import type { Dog } from "@/domain/records/dog";
 import type { RoutineItem } from "@/domain/records/plan";
@@ -16,6 +17,7 @@ import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { FormScreen } from "../forms/FormContainers";
 import { useEnsureCanEdit } from "../plan/useEnsureCanEdit";
 import { NotInPlanScreen } from "../tasks/NotInPlanScreen";
+import { useCarriedOverDoses } from "../tasks/useCarriedOverDoses";
 import { RoutineItemFields } from "./RoutineItemFields";
 import { useRoutineForm } from "./useRoutineForm";
 
@@ -24,7 +26,8 @@ const FALLBACK_TITLE = "Edit the plan";
 function EditItemForm({ dog, item }: { dog: Dog; item: RoutineItem }): ReactElement {
   const today = useToday(dog.timezone);
   const { data: todayLogs } = useQuery(queryLogs(dog.id, today), { keepOffline: true });
-  const form = useRoutineForm(dog, item, todayLogs);
+  const lateDoses = useCarriedOverDoses(dog).filter(({ sourceId }) => sourceId === item.id);
+  const form = useRoutineForm(dog, item, { todayLogs, isLateDoseGivenToday: lateDoses.some(isCompleted) });
   const ensureCanEdit = useEnsureCanEdit(dog);
   const [isDeleting, setIsDeleting] = useState(false);
 

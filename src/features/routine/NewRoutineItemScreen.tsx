@@ -38,7 +38,7 @@ function NewItemForm({ dog, existingItems }: { dog: Dog; existingItems: RoutineI
   const [defaultItem, setDefaultItem] = useState(() =>
     createDefaultItem(kindSchema.catch("meal").parse(params.kind)),
   );
-  const form = useRoutineForm(dog, defaultItem, []);
+  const form = useRoutineForm(dog, defaultItem);
 
   function changeKind(kind: RoutineKind): void {
     const nextDefaultItem = createDefaultItem(kind);

@@ -6,11 +6,8 @@ import type { Dog } from "@/domain/records/dog";
 import type { RoutineItem } from "@/domain/records/plan";
 import type { Log } from "@/domain/records/task";
 import { applyRoutineForm } from "@/domain/routine/applyRoutineForm";
-import {
-  createRoutineFormSchema,
-  createRoutineFormValues,
-  type RoutineFormValues,
-} from "@/domain/routine/routineForm";
+import { createRoutineFormValues, type RoutineFormValues } from "@/domain/routine/routineForm";
+import { createRoutineFormSchema } from "@/domain/routine/routineFormSchema";
 import { useAppForm, type AppForm } from "../forms/useAppForm";
 import { useEnsureCanEdit } from "../plan/useEnsureCanEdit";
 import { saveRoutineItem } from "./saveRoutineItem";
@@ -22,16 +19,19 @@ function createSlotId(): string {
   return createId().slice(0, SLOT_ID_LENGTH);
 }
 
+/** What an edit has to know of today, so that it brings back no dose that was given. */
+type LoggedToday = { todayLogs: Log[]; isLateDoseGivenToday: boolean };
+
 /** A form that starts from `original`, saves the result under its id and closes the screen. */
 export function useRoutineForm(
   dog: Dog,
   original: RoutineItem,
-  todayLogs: Log[],
+  { todayLogs, isLateDoseGivenToday }: LoggedToday = { todayLogs: [], isLateDoseGivenToday: false },
 ): AppForm<RoutineFormValues> {
   const today = useToday(dog.timezone);
   const ensureCanEdit = useEnsureCanEdit(dog);
   return useAppForm({
-    schema: createRoutineFormSchema(original, today),
+    schema: createRoutineFormSchema(original, { today, isLateDoseGivenToday }),
     defaultValues: createRoutineFormValues(original, today),
     async onSubmit(values) {
       await ensureCanEdit();
