@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { collections } from "@/domain/collections";
+import { collections, SCHEDULE_ID } from "@/domain/collections";
 import { DAY_MS } from "@/domain/dates";
 import { createLog, createUndoLog } from "@/domain/day/createLog";
 import { sumPractice } from "@/domain/progress/adherence";
 import { computeStreak } from "@/domain/progress/streak";
 import { queryTasks } from "@/domain/queries/day";
 import type { Dog } from "@/domain/records/dog";
+import { EMPTY_SCHEDULE } from "@/domain/records/plan";
 import type { Log } from "@/domain/records/task";
 import { runScheduledFunction } from "../../dev/runner/emulators";
 import { getDogDate, seedClientFamily, seedFamily } from "../../dev/seed/dogs";
@@ -144,4 +145,18 @@ test("renaming a dog renames its summary", async () => {
   const { dog } = await seedFamily();
   await commitWrites((writer) => updateRecord(writer, collections.dogs, dog.id, { name: "Waffle" }));
   await expect.poll(async () => (await getSummary(dog)).dogName).toBe("Waffle");
+});
+
+test("a rest day that syncs after its midnight keeps the streak", async () => {
+  const { dog, owner } = await seedFamily({ ageDays: 3 });
+  await seedRoutineItem(dog);
+  await seedAssignment(dog, await seedElement(owner.id));
+  await seedHistory(dog, (task, daysAgo) =>
+    daysAgo === 1 && task.kind === "exercise" ? null : { by: owner },
+  );
+
+  const restDates = [getDogDate(dog, -1)];
+  await seedRecord(collections.schedules(dog.id), { ...EMPTY_SCHEDULE, id: SCHEDULE_ID, restDates });
+
+  await expect.poll(() => getStreak(dog)).toBe(4);
 });

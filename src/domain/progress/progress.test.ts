@@ -79,6 +79,14 @@ describe("streak", () => {
     });
   });
 
+  test("an exercise that was skipped on a rest day is not counted", () => {
+    const [exercise] = planTasks(buildPlan({ assignments: [buildAssignment()] }), TODAY);
+    expect(countDay([{ ...exercise, status: "skipped" }], true)).toMatchObject({
+      taskCount: 0,
+      exerciseCount: 0,
+    });
+  });
+
   test("an unfinished today does not break it", () => {
     expect(getCurrentStreak([COMPLETE, COMPLETE, MISSED])).toBe(2);
   });
