@@ -1,33 +1,28 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useDocument, useQuery } from "@/data/useQuery";
-import { collections } from "@/domain/collections";
-import { combineStatuses } from "@/domain/loadStatus";
-import { queryActiveAssignments } from "@/domain/queries/day";
-import { idSchema } from "@/domain/records/fields";
 import type { Assignment } from "@/domain/records/plan";
 import { NotInPlanScreen } from "../tasks/NotInPlanScreen";
+import { useAssignment } from "./useAssignment";
 
 type AssignmentRouteProps = {
   dogId: string;
   /** The header's title while the assignment is loading or unavailable. */
   title: string;
+  /** Replaces the default screen for an assignment that was removed or cannot be loaded. */
+  fallback?: ReactElement;
   children: (assignment: Assignment) => ReactElement;
 };
 
-/** Loads the assignment that the route's `assignmentId` names. An active one comes from the cached plan. */
+/** Loads the assignment that the route's `assignmentId` names. */
 export function AssignmentRoute({
   dogId,
   title,
+  fallback,
   children: renderScreen,
 }: AssignmentRouteProps): ReactElement {
   const { assignmentId } = useLocalSearchParams<{ assignmentId: string }>();
-  const activeAssignments = useQuery(queryActiveAssignments(dogId), { keepOffline: true });
-  const activeAssignment = activeAssignments.data.find(({ id }) => id === assignmentId);
-  const mayBePaused =
-    activeAssignments.status === "ready" && !activeAssignment && idSchema.safeParse(assignmentId).success;
-  const pausedAssignment = useDocument(collections.assignments(dogId), mayBePaused ? assignmentId : null);
-  const assignment = activeAssignment ?? pausedAssignment.data;
+  const { data: assignment, status } = useAssignment(dogId, assignmentId);
   if (assignment) return renderScreen(assignment);
-  return <NotInPlanScreen title={title} status={combineStatuses(activeAssignments, pausedAssignment)} />;
+  if (status !== "loading" && fallback) return fallback;
+  return <NotInPlanScreen title={title} status={status} />;
 }

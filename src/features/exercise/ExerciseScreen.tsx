@@ -1,10 +1,12 @@
-import { router } from "expo-router";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { TASK_KINDS } from "@/components/taskKinds";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { useToday } from "@/device/clock";
+import { isCompleted } from "@/domain/day/foldLogs";
+import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { DogRoute } from "../dogs/DogRoute";
 import { QuestionThread } from "../questions/QuestionThread";
@@ -21,8 +23,8 @@ function MemberExercise({ dog, assignment }: ExerciseProps): ReactElement {
   const [isLogging, setIsLogging] = useState(false);
   const canLog = task !== null && task.date <= today;
   const canPractice = assignment.kind === "exercise" && assignment.active;
-  // Practice happens now, so it never logs another day's task.
-  const practiceTask = task?.date === today ? task : null;
+  // Practice happens now, so it never logs another day's task or a repeat that is already done.
+  const practiceTask = task?.date === today && !isCompleted(task) ? task : null;
 
   const footer = (canLog || canPractice) && (
     <View className="flex-row gap-8">
@@ -65,10 +67,16 @@ function TrainerExercise({ dog, assignment }: ExerciseProps): ReactElement {
 
 export function ExerciseScreen(): ReactElement {
   const { userId } = useCurrentUser();
+  const { taskId } = useLocalSearchParams<{ taskId?: string }>();
   return (
     <DogRoute title="Exercise">
       {(dog) => (
-        <AssignmentRoute dogId={dog.id} title="Exercise">
+        <AssignmentRoute
+          dogId={dog.id}
+          title="Exercise"
+          // A task and its logs outlive their assignment.
+          fallback={taskId ? <Redirect href={routes.task(dog.id, taskId)} /> : undefined}
+        >
           {(assignment) =>
             dog.memberIds.includes(userId) ? (
               <MemberExercise dog={dog} assignment={assignment} />

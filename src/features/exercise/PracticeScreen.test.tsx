@@ -47,3 +47,17 @@ test("a practice on a day without the task is saved as extra practice", async ()
     ]),
   );
 });
+
+test("a second practice logs the second repeat", async () => {
+  const { dog } = signInWithDog();
+  fakeBackend.addRecord(collections.assignments(dog.id), buildAssignment({ frequencyPerDay: 2 }));
+  await renderApp(routes.today);
+  fireEvent.press((await screen.findAllByText("Settle on mat"))[0]);
+  await pressButtons(["Practice", "Finish and log", "Save"]);
+
+  await pressButtons(["Practice", "Finish and log", "Save"]);
+
+  await waitFor(() =>
+    expect(fakeBackend.sentWrites.map(({ fields }) => fields.task?.slotId)).toEqual(["1", "2"]),
+  );
+});

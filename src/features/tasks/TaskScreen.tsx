@@ -15,6 +15,7 @@ import { useCurrentUser } from "../account/CurrentUserContext";
 import { DogRoute } from "../dogs/DogRoute";
 import { usePlan } from "../dogs/usePlan";
 import { getExerciseHref } from "../exercise/exerciseRoutes";
+import { useAssignment } from "../exercise/useAssignment";
 import { showErrorToast } from "../forms/useAction";
 import { parseDateParam } from "./dateParam";
 import { LabeledCard } from "./LabeledCard";
@@ -51,19 +52,23 @@ function TaskActions({ dog, task }: { dog: Dog; task: DayTask }): ReactElement {
   );
 }
 
+function AssignmentLink({ dog, task }: { dog: Dog; task: Task }): ReactElement | null {
+  const { data: assignment } = useAssignment(dog.id, task.sourceId);
+  if (!assignment) return null;
+  return (
+    <Row
+      icon="format-list-numbered"
+      title="Instructions and questions"
+      onPress={() => router.push(getExerciseHref(dog.id, task))}
+    />
+  );
+}
+
 /** The instructions behind a task: a link to its assignment, or its routine item's note and edit link. */
 function TaskSource({ dog, task }: { dog: Dog; task: Task }): ReactElement | null {
   const { userId } = useCurrentUser();
   const routineItem = usePlan(dog.id).data.routineItems.find(({ id }) => id === task.sourceId);
-  if (task.assignmentId !== null) {
-    return (
-      <Row
-        icon="format-list-numbered"
-        title="Instructions and questions"
-        onPress={() => router.push(getExerciseHref(dog.id, task))}
-      />
-    );
-  }
+  if (task.assignmentId !== null) return <AssignmentLink dog={dog} task={task} />;
   if (!routineItem) return null;
   return (
     <>
