@@ -38,7 +38,7 @@ function buildContext(planOverrides: Partial<Plan> = {}): ArrangingContext {
 function acceptPreview(context: ArrangingContext, overrides: Partial<Arrangement> = {}): ArrangingContext {
   const schedule = acceptArrangement(
     context,
-    { scope: "weekday", date: MONDAY, editsByDate: {}, ...overrides },
+    { scope: "weekday", date: MONDAY, editsByDate: {}, scopesByDate: {}, ...overrides },
     MONDAY,
   );
   return { ...context, dog: { ...context.dog, plan: { ...context.dog.plan, schedule } } };
@@ -98,6 +98,33 @@ test("arranging the week keeps a 'this day only' time on that date alone", () =>
   const context = acceptPreview(buildContext(), { scope: "date", editsByDate: RECALL_AT_SEVEN });
   const times = listTimes(acceptPreview(context, { scope: "week" }), [MONDAY, NEXT_MONDAY]);
   expect(times).toEqual([{ Recall: "07:00", Settle: "18:00" }, ARRANGED]);
+});
+
+test.each(["weekday", "week"] as const)(
+  "Monday's 'this day only' edit stays on its date when Tuesday is saved by %s",
+  (scope) => {
+    const context = acceptPreview(buildContext(), {
+      scope,
+      date: TUESDAY,
+      editsByDate: RECALL_AT_SEVEN,
+      scopesByDate: { [MONDAY]: "date" },
+    });
+    const [monday, nextMonday] = listTimes(context, [MONDAY, NEXT_MONDAY]);
+    expect(monday.Recall).toBe("07:00");
+    expect(nextMonday.Recall).not.toBe("07:00");
+  },
+);
+
+test("a hand-placed exercise keeps its time when a rest day is arranged and then cancelled", () => {
+  const routineItems = [buildRoutineItem({ kind: "walk", title: "Walk", times: [null] })];
+  const editsByDate = { [MONDAY]: { Recall_1: { time: "18:00", isHandPlaced: true } } };
+  const setRestDates = ({ dog }, restDates) =>
+    buildContext({ routineItems, schedule: { ...dog.plan.schedule, restDates } });
+  const arranged = acceptPreview(buildContext({ routineItems }), { editsByDate });
+
+  const rearranged = acceptPreview(setRestDates(arranged, [MONDAY]), { scope: "week" });
+
+  expect(getTimesByTitle(setRestDates(rearranged, []), MONDAY).Recall).toBe("18:00");
 });
 
 test("a logged item stays put today and follows the new arrangement next week", () => {

@@ -13,18 +13,24 @@ export type Arrangement = {
   date: LocalDate;
   /** The owner's changes. Each edited date is saved along with `date`. */
   editsByDate: Record<LocalDate, Placements>;
+  /** The scope that was selected when the owner left an edited date. Other dates use `scope`. */
+  scopesByDate: Record<LocalDate, ArrangementScope>;
 };
 
 export function listWeekDates(startDate: LocalDate): LocalDate[] {
   return listDates(startDate, addDays(startDate, 6));
 }
 
-/** A logged item keeps its stored placement, which applies again if the log is undone. */
+/**
+ * Keeps the stored placement of a logged item, and that of a hand-placed item which `items` lacks. They apply
+ * again when the log is undone or the rest day is cancelled.
+ */
 function createDatePlacements(items: DayItem[], storedPlacements: Placements): Placements {
-  const loggedEntries = Object.entries(storedPlacements).filter(([key]) =>
-    items.some((item) => item.key === key && item.mode === "logged"),
-  );
-  return { ...Object.fromEntries(loggedEntries), ...convertItemsToPlacements(items) };
+  const keptEntries = Object.entries(storedPlacements).filter(([key, { isHandPlaced }]) => {
+    const item = items.find((candidate) => candidate.key === key);
+    return item ? item.mode === "logged" : isHandPlaced;
+  });
+  return { ...Object.fromEntries(keptEntries), ...convertItemsToPlacements(items) };
 }
 
 function arePlacementsEqual(items: DayItem[], first: Placements, second: Placements): boolean {
@@ -37,7 +43,7 @@ function arePlacementsEqual(items: DayItem[], first: Placements, second: Placeme
 /** Returns the dog's schedule with `arrangement` applied. Each saved date gets exactly its preview. */
 export function acceptArrangement(
   context: ArrangingContext,
-  { scope, date: previewedDate, editsByDate }: Arrangement,
+  { scope, date: previewedDate, editsByDate, scopesByDate }: Arrangement,
   today: LocalDate,
 ): Schedule {
   const { schedule } = context.dog.plan;
@@ -55,10 +61,16 @@ export function acceptArrangement(
     const { items } = arrangeDate(context, date, edits);
     const datePlacements = createDatePlacements(items, getPlacements(schedule, date));
     placementsByDate[date] = datePlacements;
-    if (scope === "date") continue;
+    const editScope = date === previewedDate ? scope : (scopesByDate[date] ?? scope);
+    if (editScope === "date" && scope !== "week") continue;
 
-    // Arranging the week does not extend an earlier "this day only" time to the following weeks.
-    const weekdayEdits = scope === "week" ? edits : { ...edits, ...convertItemsToPlacements(items) };
+    // Arranging the week does not extend a "this day only" time, stored or not, to the following weeks.
+    const weekdayEditsByScope = {
+      date: {},
+      week: edits,
+      weekday: { ...edits, ...convertItemsToPlacements(items) },
+    };
+    const weekdayEdits = weekdayEditsByScope[editScope];
     const weekdayPlacements = convertItemsToPlacements(arrangeWeekday(context, date, weekdayEdits));
     placementsByWeekday[getWeekday(date)] = weekdayPlacements;
     if (arePlacementsEqual(items.filter(isMovable), datePlacements, weekdayPlacements)) {

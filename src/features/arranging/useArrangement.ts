@@ -29,10 +29,17 @@ export function useArrangement(
   initialDate: string | undefined,
   today: LocalDate,
 ): ArrangementState {
-  const [selectedDate, selectDate] = useState(initialDate);
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const [scope, selectScope] = useState<ArrangementScope>("weekday");
   const [editsByDate, setEditsByDate] = useState<Arrangement["editsByDate"]>({});
+  const [scopesByDate, setScopesByDate] = useState<Arrangement["scopesByDate"]>({});
   const date = parseUpcomingDate(selectedDate, today);
+
+  function selectDate(nextDate: LocalDate): void {
+    setSelectedDate(nextDate);
+    if (date in editsByDate) setScopesByDate({ ...scopesByDate, [date]: scope });
+    if (scope !== "week") selectScope(scopesByDate[nextDate] ?? scope);
+  }
 
   function listChosenDates({ isEveryDay }: TimeChoice): LocalDate[] {
     return isEveryDay ? [date, ...listWeekDates(today)] : [date];
@@ -44,7 +51,7 @@ export function useArrangement(
   }
 
   return {
-    arrangement: { scope, date, editsByDate },
+    arrangement: { scope, date, editsByDate, scopesByDate },
     day: arrangeDate(context, date, editsByDate[date]),
     selectDate,
     selectScope,
@@ -53,7 +60,9 @@ export function useArrangement(
       findConflict(context, editsByDate, listChosenDates(choice), { ...item, time: choice.time }),
     setItemTime(item, choice) {
       addEdits(listChosenDates(choice), { [item.key]: { time: choice.time, isHandPlaced: true } });
-      if (choice.isEveryDay) selectScope("week");
+      if (!choice.isEveryDay) return;
+      selectScope("week");
+      setScopesByDate({});
     },
   };
 }
