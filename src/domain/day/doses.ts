@@ -1,12 +1,17 @@
 import { addDays, getLocalDate, type LocalDate } from "../dates";
 import type { DogAccess } from "../records/dog";
-import type { RoutineItem } from "../records/plan";
+import { EMPTY_SCHEDULE, type RoutineItem } from "../records/plan";
 import type { Log, Task } from "../records/task";
 import { isCompleted, listActiveLogs, type FoldedTask } from "./foldLogs";
+import { planTasks } from "./planTasks";
 import { isDueOn, type RecurringItem } from "./recurrence";
 
-/** `isCarriedOver` marks an earlier date's dose that is shown on Today. */
-export type DayTask = FoldedTask & { isCarriedOver?: boolean };
+export type DayTask = FoldedTask & {
+  /** Marks an earlier date's dose that is shown on Today. */
+  isCarriedOver?: boolean;
+  /** Marks such a dose when this device has not received its logs, so that it may have been given. */
+  hasUnknownLogs?: boolean;
+};
 
 function areIndependentLogs(first: Log, second: Log): boolean {
   return (
@@ -57,6 +62,7 @@ export function findCurrentDoseDate(medication: RoutineItem, today: LocalDate): 
 /**
  * Selects the doses of the latest date in `storedDoses`, unless a later dose has come due. Stored tasks decide
  * up to `storedThrough`, so that editing the recurrence never hides a dose that was missed before the edit.
+ * A dose that came due after `storedThrough`, while the device was offline, is built from the plan.
  */
 export function selectLatestDoses(
   medication: RoutineItem,
@@ -68,10 +74,11 @@ export function selectLatestDoses(
     .sort()
     .at(-1);
   const dueDate = findLatestDueDate({ ...medication, endDate: null }, today);
-  if (latestDate === undefined) return [];
-  if (dueDate !== null && dueDate > latestDate) {
+  if (dueDate !== null && (latestDate === undefined || dueDate > latestDate)) {
     const isAfterCourse = medication.endDate !== null && dueDate > medication.endDate;
-    if (dueDate === today || dueDate > storedThrough || isAfterCourse) return [];
+    if (dueDate === today || isAfterCourse) return [];
+    if (dueDate > storedThrough)
+      return planTasks({ routineItems: [medication], assignments: [], schedule: EMPTY_SCHEDULE }, dueDate);
   }
   return storedDoses.filter(({ date }) => date === latestDate);
 }
@@ -82,7 +89,7 @@ export function selectLatestDoses(
  * which the medication was in the app.
  */
 export function selectCarriedOverDoses(
-  latestDoses: FoldedTask[],
+  latestDoses: DayTask[],
   { joinedOn, timezone }: Pick<DogAccess, "joinedOn" | "timezone">,
   today: LocalDate,
 ): DayTask[] {

@@ -2,6 +2,7 @@ import { getLocalDate, type LocalDate } from "../dates";
 import type { Formatter } from "../formatter";
 import type { Log, LogStatus, TaskDetails } from "../records/task";
 import { formatDuration, getFirstName, joinDetails } from "../text";
+import type { DayTask } from "./doses";
 
 export type TimeContext = { formatter: Formatter; timezone: string };
 
@@ -48,4 +49,9 @@ export function formatDoubleDoseWarning(doubleDoseLogs: Log[]): string {
   const namesById = new Map(doubleDoseLogs.map((log) => [log.authorId, getFirstName(log.authorName)]));
   const names = [...namesById.values()];
   return `${names.slice(0, -1).join(", ")} and ${names.at(-1)} each logged this dose. It may have been given more than once.`;
+}
+
+/** The label of a pending, carried-over dose. */
+export function formatOverdueLabel({ hasUnknownLogs }: DayTask): string {
+  return hasUnknownLogs ? "Check if anyone gave this" : "Overdue";
 }

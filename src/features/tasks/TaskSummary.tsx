@@ -9,6 +9,7 @@ import { isCompleted } from "@/domain/day/foldLogs";
 import {
   formatDoubleDoseWarning,
   formatLogStatusWithTime,
+  formatOverdueLabel,
   formatTaskTiming,
   formatTaskTitle,
 } from "@/domain/day/taskText";
@@ -27,7 +28,9 @@ export function TaskSummary({ dog, task, pendingMessage, lastSyncText }: TaskSum
         <Pill icon="dog" label={dog.name} />
         <Pill label={formatter.formatDate(task.date, "medium")} />
         <Pill label={formatTaskTiming(task, formatter)} />
-        {task.isCarriedOver && task.status === "pending" && <Pill tone="caution" label="Overdue" />}
+        {task.isCarriedOver && task.status === "pending" && (
+          <Pill tone="caution" label={formatOverdueLabel(task)} />
+        )}
       </View>
       <Banner
         tone={isCompleted(task) ? "good" : "neutral"}

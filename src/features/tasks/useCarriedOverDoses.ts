@@ -50,8 +50,11 @@ export function useCarriedOverDoses(dog: Dog): DayTask[] {
   );
   const latestDoses = tasks.flatMap((task, index) => {
     const logs = logResults[index];
-    // A dose whose logs are unknown may have been given, so it is not called overdue.
-    return logs?.status === "ready" ? [foldTask(task, logs.data)] : [];
+    if (!logs || logs.status === "loading") return [];
+    const hasUnknownLogs = logs.status === "failed";
+    // Without its logs, the stored status still shows that a dose was logged.
+    if (hasUnknownLogs && task.status !== "pending") return [];
+    return { ...foldTask(task, logs.data), hasUnknownLogs };
   });
   return selectCarriedOverDoses(latestDoses, dog, today);
 }

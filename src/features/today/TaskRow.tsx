@@ -9,6 +9,7 @@ import {
   formatDoubleDoseWarning,
   formatLogStatus,
   formatLogStatusWithTime,
+  formatOverdueLabel,
   formatTaskTiming,
   formatTaskTitle,
   type TimeContext,
@@ -80,7 +81,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
       }
     >
       {isPending && task.isCarriedOver && (
-        <RowNote icon="clock-alert-outline" color="caution" text="Overdue" />
+        <RowNote icon="clock-alert-outline" color="caution" text={formatOverdueLabel(task)} />
       )}
       {isPending && task.hasNoFreeTime && (
         <RowNote icon="clock-alert-outline" color="caution" text="No free time" />
