@@ -93,6 +93,15 @@ test("a full window keeps every dog's medication and stays under 64", () => {
   expect(upcoming.filter(({ dogId }) => dogId === "juno")).toHaveLength(8);
 });
 
+test("nine daily doses leave room for today's meal", () => {
+  const times = Array.from({ length: 9 }, (_, index) => `${10 + index}:00`);
+  const items = [buildRoutineItem({ ...PILL_FIELDS, times }), buildRoutineItem({ times: ["19:00"] })];
+  const { upcoming } = planRemindersAt("2027-03-01T06:00Z", [buildSource(items)]);
+  expect(upcoming.filter(({ kind }) => kind === "meal")).toMatchObject([
+    { dueAt: Date.parse("2027-03-01T19:00Z") },
+  ]);
+});
+
 test("a monthly dose has a reminder a month ahead", () => {
   const monthlyPill = { ...pill, recurrence: { type: "monthly" } };
   expect(planRemindersAt("2027-03-01T09:00Z", [buildSource([monthlyPill])]).upcoming).toMatchObject([

@@ -1,4 +1,4 @@
-import { addDays, getEpochMs, getLocalDate, listDates, MINUTE_MS, type LocalDate } from "../dates";
+import { addDays, DAY_MS, getEpochMs, getLocalDate, listDates, MINUTE_MS, type LocalDate } from "../dates";
 import { isInfrequentMedication } from "../day/doses";
 import { listActiveLogs } from "../day/foldLogs";
 import { planTasks } from "../day/planTasks";
@@ -27,7 +27,7 @@ export type Reminder = ReminderTarget & {
   body: string;
 };
 
-/** The reminders of pending tasks. Each list has medication first, then is ordered by time. */
+/** The reminders of pending tasks. Each list is ordered by priority, then by time. */
 export type ReminderPlan = { upcoming: Reminder[]; due: Reminder[] };
 
 export const EMPTY_REMINDER_PLAN: ReminderPlan = { upcoming: [], due: [] };
@@ -83,17 +83,23 @@ function listDogReminders(source: ReminderSource, { kinds, nowMs, formatter }: R
   });
 }
 
-function compareReminders(first: Reminder, second: Reminder): number {
-  const kindOrder = Number(second.kind === "medication") - Number(first.kind === "medication");
-  return kindOrder || first.dueAt - second.dueAt;
+/** Lower values are scheduled first. Medication leads, but next week's doses must not displace today's walk. */
+function getPriority({ kind, dueAt }: Reminder, nowMs: number): number {
+  if (kind === "medication") return dueAt <= nowMs + 2 * DAY_MS ? 0 : 2;
+  return dueAt <= nowMs + DAY_MS ? 1 : 3;
 }
 
 /** Plans one person's reminders for the timed, unlogged tasks of all their dogs. */
 export function planReminders(sources: ReminderSource[], options: ReminderOptions): ReminderPlan {
-  const reminders = sources.flatMap((source) => listDogReminders(source, options)).sort(compareReminders);
+  const { nowMs } = options;
+  const reminders = sources
+    .flatMap((source) => listDogReminders(source, options))
+    .sort(
+      (first, second) => getPriority(first, nowMs) - getPriority(second, nowMs) || first.dueAt - second.dueAt,
+    );
   return {
-    upcoming: reminders.filter(({ dueAt }) => dueAt > options.nowMs).slice(0, MAX_UPCOMING_REMINDER_COUNT),
-    due: reminders.filter(({ dueAt }) => dueAt <= options.nowMs),
+    upcoming: reminders.filter(({ dueAt }) => dueAt > nowMs).slice(0, MAX_UPCOMING_REMINDER_COUNT),
+    due: reminders.filter(({ dueAt }) => dueAt <= nowMs),
   };
 }
 
