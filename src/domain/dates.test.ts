@@ -1,5 +1,13 @@
-import { expect, test } from "vitest";
-import { getEpochMs, getLocalDate, getNextMidnightMs, getWeekStart, listDates } from "./dates";
+import { IANAZone } from "luxon";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import {
+  getEpochMs,
+  getLocalDate,
+  getNextMidnightMs,
+  getWeekStart,
+  isValidTimezone,
+  listDates,
+} from "./dates";
 
 test("the local date is the household's, not UTC's", () => {
   expect(getLocalDate(Date.parse("2027-06-11T04:30:00Z"), "America/Los_Angeles")).toBe("2027-06-10");
@@ -33,4 +41,28 @@ test.each([
 
 test("a reversed date range is empty", () => {
   expect(listDates("2027-03-02", "2027-02-27")).toEqual([]);
+});
+
+describe("on a phone whose zone data predates Europe/Kyiv", () => {
+  beforeEach(() => {
+    IANAZone.resetCache();
+    vi.spyOn(IANAZone, "isValidZone").mockImplementation((timezone) => timezone !== "Europe/Kyiv");
+  });
+
+  afterEach(() => {
+    vi.restoreAllMocks();
+    IANAZone.resetCache();
+  });
+
+  test("the zone is valid", () => {
+    expect(isValidTimezone("Europe/Kyiv")).toBe(true);
+  });
+
+  test("a wall-clock time converts with the zone's rules", () => {
+    expect(getEpochMs("2027-07-01", "08:00", "Europe/Kyiv")).toBe(Date.parse("2027-07-01T05:00Z"));
+  });
+
+  test("the local date follows the zone's rules", () => {
+    expect(getLocalDate(Date.parse("2027-07-01T21:30Z"), "Europe/Kyiv")).toBe("2027-07-02");
+  });
 });

@@ -10,8 +10,25 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Stored weekdays are always 0 (Sunday) to 6 (Saturday), whichever day a device's week starts on. */
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
+/** The zones that IANA has added since 2017, each with an older zone that has the same rules today. */
+const OLDER_EQUIVALENT_TIMEZONES = new Map([
+  ["America/Ciudad_Juarez", "America/Denver"],
+  ["America/Coyhaique", "Etc/GMT+3"],
+  ["America/Nuuk", "America/Godthab"],
+  ["America/Punta_Arenas", "Etc/GMT+3"],
+  ["Asia/Qostanay", "Asia/Aqtobe"],
+  ["Europe/Kyiv", "Europe/Kiev"],
+  ["Pacific/Kanton", "Pacific/Enderbury"],
+]);
+
+/** A phone uses the zone data of its operating system, which can be older than a household's `timezone`. */
+function resolveTimezone(timezone: string): string {
+  const equivalent = OLDER_EQUIVALENT_TIMEZONES.get(timezone);
+  return equivalent && !IANAZone.create(timezone).isValid ? equivalent : timezone;
+}
+
 export function isValidTimezone(timezone: string): boolean {
-  return IANAZone.create(timezone).isValid;
+  return IANAZone.create(resolveTimezone(timezone)).isValid;
 }
 
 export function getLocalDate(epochMs: number, timezone: string): LocalDate {
@@ -30,14 +47,14 @@ function formatWallClock(epochMs: number, timezone: string): string {
   const minute = Math.floor(epochMs / MINUTE_MS);
   const latest = latestWallClocks.get(timezone);
   if (latest?.minute === minute) return latest.isoText;
-  const isoText = DateTime.fromMillis(epochMs, { zone: timezone }).toISO();
+  const isoText = DateTime.fromMillis(epochMs, { zone: resolveTimezone(timezone) }).toISO();
   if (isoText === null) throw new RangeError(`Invalid epochMs ${epochMs} or timezone "${timezone}"`);
   latestWallClocks.set(timezone, { minute, isoText });
   return isoText;
 }
 
 export function getEpochMs(date: LocalDate, time: LocalTime, timezone: string): number {
-  return DateTime.fromISO(`${date}T${time}`, { zone: timezone }).toMillis();
+  return DateTime.fromISO(`${date}T${time}`, { zone: resolveTimezone(timezone) }).toMillis();
 }
 
 export function getNextMidnightMs(epochMs: number, timezone: string): number {
