@@ -81,6 +81,22 @@ test("an ended assignment keeps its dates through a merge", async () => {
   expect(await getRecord(collections.assignments(family.dog.id), assignment.id)).toMatchObject(dates);
 });
 
+test("a paused assignment does not replace the owner's assignment of the same element", async () => {
+  const { family, client, acceptAndMerge } = await seedFamilyWithInvite();
+  const ownAssignment = await seedAssignment(family.dog, buildElement(), { note: "Use the blue mat." });
+  await seedAssignment(client.dog, buildElement(), { active: false });
+
+  await acceptAndMerge();
+
+  expect(await listRecords({ collection: collections.assignments(family.dog.id) })).toEqual([ownAssignment]);
+});
+
+test("the summary names the dog that was merged into it", async () => {
+  const { family, client, acceptAndMerge } = await seedFamilyWithInvite();
+  await acceptAndMerge();
+  expect((await getRecord(collections.summaries, family.dog.id)).mergedDogIds).toEqual([client.dog.id]);
+});
+
 test("skill levels and milestones follow a merged dog", async () => {
   const { family, client, acceptAndMerge } = await seedFamilyWithInvite();
   const skillLevel = {

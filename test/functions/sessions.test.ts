@@ -81,7 +81,11 @@ describe("booking", () => {
   test("recording an unbooked session sends no notice", async () => {
     const { trainer, owner, dog } = await seedClientFamily();
 
-    await callAs(trainer, recordUnbookedSessionCallable, { sessionId: randomUUID(), dogId: dog.id });
+    await callAs(trainer, recordUnbookedSessionCallable, {
+      sessionId: randomUUID(),
+      dogId: dog.id,
+      end: Date.now(),
+    });
 
     expect(await listNoticeTitles(owner)).toEqual([]);
   });

@@ -178,6 +178,7 @@ export const CALLABLE_TABLE = [
   describeCallable("recordUnbookedSession", THEIR_PRO_TRAINER, ({ dogId, sessionId }) => ({
     dogId,
     sessionId,
+    end: Date.now(),
   })),
   describeCallable("startManualDraft", THEIR_PRO_TRAINER, ({ sessionId }) => ({
     sessionId,

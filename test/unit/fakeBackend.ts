@@ -33,6 +33,14 @@ export const fakeBackend = {
     });
   },
 
+  findRecord({ path }: Collection<object>, id: string) {
+    return applyWrites(
+      [],
+      { path },
+      storedWrites.filter((write) => write.path === path),
+    ).find((record) => record.id === id);
+  },
+
   async sendWrite(write: Write) {
     fakeBackend.sentWrites.push(write);
     storeWrite(write);

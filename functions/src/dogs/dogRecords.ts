@@ -56,6 +56,7 @@ export function writeNewDog(
     unansweredThreadIds: [],
     lastMessageAtByThreadId: {},
     upcomingSessions: [],
+    mergedDogIds: [],
     generatedThrough: today,
     nextSweepAt: getNextMidnightMs(nowMs, household.timezone),
   });

@@ -35,6 +35,14 @@ function resetStartDate(assignment: Assignment, today: LocalDate): Assignment {
   return getAssignmentState(assignment, today) === "ended" ? assignment : { ...assignment, startDate: today };
 }
 
+/** Starter elements have the same id in every account, and only a running assignment replaces the owner's. */
+function selectMergedAssignments(arriving: Assignment[], own: Assignment[], today: LocalDate): Assignment[] {
+  const ownIds = new Set(own.map(({ id }) => id));
+  return arriving
+    .filter((assignment) => !ownIds.has(assignment.id) || getAssignmentState(assignment, today) === "running")
+    .map((assignment) => resetStartDate(assignment, today));
+}
+
 /** Separate from `writeMerge`, because a transaction has to finish all its reads before its first write. */
 export async function readMerge(
   transaction: Transaction,
@@ -45,13 +53,14 @@ export async function readMerge(
   const arrivingPlan = await readPlan(arrivingDog.id, today, transaction);
   const ownPlan = await readPlan(ownDog.id, today, transaction);
   const assignments = await listRecords({ collection: collections.assignments(arrivingDog.id) }, transaction);
+  const ownAssignments = await listRecords({ collection: collections.assignments(ownDog.id) }, transaction);
   return {
     arrivingDog,
     ownDog,
     trainerId,
     arrivingProgress: await readSkillProgress(arrivingDog.id, transaction),
     ownProgress: await readSkillProgress(ownDog.id, transaction),
-    assignments: assignments.map((assignment) => resetStartDate(assignment, today)),
+    assignments: selectMergedAssignments(assignments, ownAssignments, today),
     recaps: await listRecords({ collection: collections.recaps(arrivingDog.id) }, transaction),
     messages: await listRecords({ collection: collections.messages(arrivingDog.id) }, transaction),
     sessions: await listRecords(queryAllDogSessions(trainerId, arrivingDog.id), transaction),
@@ -83,6 +92,7 @@ export function writeMerge(transaction: Transaction, merge: MergeRecords, nowMs:
   if (!hasSameTrainer) updateRecord(transaction, collections.summaries, dogId, EMPTY_TRAINER_FIELDS);
   const keptSessions = hasSameTrainer ? ownProgress.summary.upcomingSessions : [];
   updateRecord(transaction, collections.summaries, dogId, {
+    mergedDogIds: [...ownProgress.summary.mergedDogIds, merge.arrivingDog.id],
     upcomingSessions: [...keptSessions, ...arrivingProgress.summary.upcomingSessions].sort(
       (first, second) => first.start - second.start,
     ),

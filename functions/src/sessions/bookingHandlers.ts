@@ -26,9 +26,10 @@ export const bookSession = defineHandler(
 export const recordUnbookedSession = defineHandler(
   recordUnbookedSessionCallable,
   requirePro(requireDogTrainer),
-  async ({ sessionId }, { userId, dog, nowMs }) => {
-    const start = nowMs - DEFAULT_SESSION_DURATION_MIN * MINUTE_MS;
-    await createSession(userId, dog, { id: sessionId, start, end: nowMs }, nowMs);
+  async (input, { userId, dog, nowMs }) => {
+    const end = Math.min(input.end, nowMs);
+    const start = end - DEFAULT_SESSION_DURATION_MIN * MINUTE_MS;
+    await createSession(userId, dog, { id: input.sessionId, start, end }, nowMs);
     return null;
   },
 );

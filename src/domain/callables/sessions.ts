@@ -7,10 +7,15 @@ import { MAX_FLAG_COUNT } from "../records/seenFlag";
 
 const YEAR_RANGE_MESSAGE = "Choose a date between 2000 and 2099.";
 
+const sessionTimeSchema = z
+  .int()
+  .min(Date.UTC(2000, 0), YEAR_RANGE_MESSAGE)
+  .lt(Date.UTC(2100, 0), YEAR_RANGE_MESSAGE);
+
 const sessionTimesSchema = z
   .object({
     sessionId: idSchema,
-    start: z.int().min(Date.UTC(2000, 0), YEAR_RANGE_MESSAGE).lt(Date.UTC(2100, 0), YEAR_RANGE_MESSAGE),
+    start: sessionTimeSchema,
     end: epochMsSchema,
   })
   .refine(({ start, end }) => end > start, "The end has to be after the start.")
@@ -26,10 +31,10 @@ export const bookSessionCallable = defineCallable({
   output: z.null(),
 });
 
-/** Stores a session that has just ended without a booking, so that it can be written up. An existing one is kept. */
+/** Stores a session that took place without a booking, so that it can be written up. An existing one is kept. */
 export const recordUnbookedSessionCallable = defineCallable({
   name: "recordUnbookedSession",
-  input: z.object({ sessionId: idSchema, dogId: idSchema }),
+  input: z.object({ sessionId: idSchema, dogId: idSchema, end: sessionTimeSchema }),
   output: z.null(),
 });
 

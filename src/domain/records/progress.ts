@@ -70,6 +70,8 @@ export const summarySchema = z.object({
   lastMessageAtByThreadId: z.record(z.string(), epochMsSchema),
   /** The next planned sessions, soonest first. Readers skip those that have ended. */
   upcomingSessions: z.array(z.object({ id: idSchema, start: epochMsSchema, end: epochMsSchema })),
+  /** The archived dogs that were merged into this one. */
+  mergedDogIds: z.array(idSchema).default([]),
   /** The last date whose tasks are stored. */
   generatedThrough: dateSchema,
   /** The household's next midnight; null for an archived dog, which the sweep ignores. */

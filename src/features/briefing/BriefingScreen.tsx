@@ -2,49 +2,23 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useFormatter } from "@/components/FormatterContext";
-import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { LoadState } from "@/components/ui/LoadState";
 import { Screen } from "@/components/ui/Screen";
 import { Heading, Text } from "@/components/ui/Text";
-import { createId } from "@/data/ids";
-import { findSessionForNotes } from "@/domain/coaching/briefingPeriod";
 import { isCompleted } from "@/domain/day/foldLogs";
 import type { Dog } from "@/domain/records/dog";
 import { routes } from "@/domain/routes";
 import { formatCount, joinDetails } from "@/domain/text";
 import { DogRoute } from "../dogs/DogRoute";
-import { useTodaysSessions } from "../sessions/useSessionsBetween";
-import { useUnbookedSessionId } from "../sessions/useUnbookedSessionId";
 import { FlaggedNotes, NotesSection } from "./HomeNotes";
 import { OpenQuestionsSection } from "./OpenQuestionsSection";
 import { PracticeSection } from "./PracticeSection";
+import { AddNotesButton, UnbookedNoteRows } from "./SessionNotesLinks";
 import { SkillsSection } from "./SkillsSection";
-import { useBriefing, useRecentSessions, type Briefing } from "./useBriefing";
+import { useBriefing, type Briefing } from "./useBriefing";
 
 const TITLE = "Briefing";
-
-function AddNotesButton({ dog }: { dog: Dog }): ReactElement {
-  const recentSessions = useRecentSessions(dog);
-  // Today's sessions are the ones that are known offline.
-  const todaysSessions = useTodaysSessions().data.filter(({ dogId }) => dogId === dog.id);
-  const [unbookedSessionId] = useUnbookedSessionId(dog.id);
-
-  function openNotes(): void {
-    const session = findSessionForNotes([...recentSessions.data, ...todaysSessions], Date.now());
-    const sessionId = unbookedSessionId ?? session?.id ?? createId();
-    router.push(`${routes.sessionNotes(sessionId)}?dogId=${dog.id}`);
-  }
-
-  return (
-    <Button
-      label="Add session notes"
-      icon="microphone-outline"
-      isDisabled={recentSessions.status === "loading" && todaysSessions.length === 0}
-      onPress={openNotes}
-    />
-  );
-}
 
 function PeriodLine({ briefing: { startDate, exerciseTasks } }: { briefing: Briefing }): ReactElement {
   const { formatDate } = useFormatter();
@@ -77,6 +51,7 @@ function DogBriefing({ dog }: { dog: Dog }): ReactElement {
         <Heading variant="display">{dog.name}</Heading>
         {status === "ready" && dog.joinedOn !== null && <PeriodLine briefing={briefing} />}
       </View>
+      <UnbookedNoteRows dogId={dog.id} />
       <LoadState status={status} />
       {status === "ready" && summary && (
         <>

@@ -1,16 +1,17 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
+import { LiveText } from "@/components/ui/LiveText";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { usePalette } from "@/theme/usePalette";
 import { useCapabilities } from "../account/useCapabilities";
 import { CreditsLeft } from "../assistant/CreditsLeft";
 import { SessionHeading } from "../sessions/SessionHeading";
-import { useUnbookedSessionId } from "../sessions/useUnbookedSessionId";
+import { useUnbookedNotes } from "../sessions/useUnbookedNotes";
 import { useRecorder } from "../voiceNotes/useRecorder";
 import { useVoiceNote } from "../voiceNotes/useVoiceNote";
 import { VoiceNoteCard } from "../voiceNotes/VoiceNoteCard";
@@ -24,9 +25,9 @@ function GeneratingCard(): ReactElement {
   return (
     <Card tone="good" className="items-center py-32">
       <ActivityIndicator aria-label="Drafting" size="large" color={palette.action} />
-      <Text aria-live="polite" variant="heading" className="text-center">
+      <LiveText announcesOnMount variant="heading" className="text-center">
         Drafting from your notes
-      </Text>
+      </LiveText>
       <Text color="soft" className="text-center">
         You can leave this screen. The draft will be waiting on Home.
       </Text>
@@ -44,12 +45,14 @@ export function NotesStep({ writeUp }: { writeUp: WriteUp }): ReactElement {
   const isGenerating = draft?.state === "generating";
   const hasFailed = draft?.state === "failed";
 
-  const [unbookedSessionId, setUnbookedSessionId] = useUnbookedSessionId(summary.id);
-  const hasUnbookedNotes =
+  const { addUnbookedNote, removeUnbookedNote } = useUnbookedNotes();
+  const hasUnbookedContent =
     !session && (notes.value !== "" || recorder.isActive || voiceNote.durationMs !== undefined);
-  useEffect(() => {
-    if (hasUnbookedNotes && unbookedSessionId === undefined) setUnbookedSessionId(sessionId);
-  }, [hasUnbookedNotes, unbookedSessionId, sessionId, setUnbookedSessionId]);
+  const updateUnbookedNotes = useEffectEvent(() => {
+    if (hasUnbookedContent) addUnbookedNote(sessionId, summary.id);
+    else if (notes.isLoaded) removeUnbookedNote(sessionId);
+  });
+  useEffect(() => updateUnbookedNotes(), [hasUnbookedContent, notes.isLoaded]);
 
   const footer = (
     <>

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { routes } from "@/domain/routes";
 import { SessionFallback } from "../sessions/SessionFallback";
 import { useSession } from "../sessions/useSession";
-import { useUnbookedSessionId } from "../sessions/useUnbookedSessionId";
+import { useUnbookedNotes } from "../sessions/useUnbookedNotes";
 import { useClientSummary } from "../trainerHome/useClientSummaries";
 import { ConfirmedStep } from "./ConfirmedStep";
 import { NotesStep } from "./NotesStep";
@@ -15,10 +15,10 @@ export function WriteUpScreen(): ReactElement {
   const { session, draft, status, isValidId } = useSession(sessionId);
   const { data: summary, status: summaryStatus } = useClientSummary(session?.dogId ?? dogId);
 
-  const [unbookedSessionId, setUnbookedSessionId] = useUnbookedSessionId(session?.dogId ?? "");
+  const { removeUnbookedNote } = useUnbookedNotes();
   useEffect(() => {
-    if (session && session.id === unbookedSessionId) setUnbookedSessionId(undefined);
-  }, [session, unbookedSessionId, setUnbookedSessionId]);
+    if (session) removeUnbookedNote(session.id);
+  }, [session, removeUnbookedNote]);
 
   if (summaryStatus !== "ready") return <SessionFallback title="Session notes" status={summaryStatus} />;
   if (session && (session.status === "cancelled" || !summary))

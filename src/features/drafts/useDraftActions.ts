@@ -12,6 +12,7 @@ import { recordUnbookedSessionCallable } from "@/domain/callables/sessions";
 import { AppError } from "@/domain/errors";
 import { useAssistantConsent } from "../assistant/useAssistantConsent";
 import { useAction, type Action } from "../forms/useAction";
+import { useUnbookedNotes } from "../sessions/useUnbookedNotes";
 import { useVoiceNote } from "../voiceNotes/useVoiceNote";
 import type { WriteUp } from "./writeUp";
 
@@ -24,9 +25,12 @@ type DraftActions = {
 export function useDraftActions({ sessionId, summary, session }: WriteUp, notes: string): DraftActions {
   const { requestConsent, consentSheet } = useAssistantConsent();
   const hasVoiceNote = useVoiceNote(sessionId).durationMs !== undefined;
+  const unbookedNote = useUnbookedNotes().unbookedNotes.find((note) => note.sessionId === sessionId);
 
   async function ensureSession(): Promise<void> {
-    if (!session) await callServer(recordUnbookedSessionCallable, { sessionId, dogId: summary.id });
+    if (session) return;
+    const end = unbookedNote?.startedAt ?? Date.now();
+    await callServer(recordUnbookedSessionCallable, { sessionId, dogId: summary.id, end });
   }
 
   const assistantDraft = useAction(async () => {

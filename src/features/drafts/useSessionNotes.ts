@@ -8,7 +8,7 @@ import { bodySchema } from "@/domain/records/fields";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useAutosave, type Autosave } from "./useAutosave";
 
-export type SessionNotes = Autosave<string> & { error: string | undefined };
+export type SessionNotes = Autosave<string> & { isLoaded: boolean; error: string | undefined };
 
 /**
  * Text that is typed before the stored notes have loaded is held on the device and appended once they have,
@@ -26,7 +26,8 @@ export function useSessionNotes(sessionId: string): SessionNotes {
     setHeldText(undefined);
   });
 
-  const canAppendHeldText = status === "ready" && heldText !== "";
+  const isLoaded = status === "ready";
+  const canAppendHeldText = isLoaded && heldText !== "";
   const saveMergedText = useEffectEvent(() => {
     autosave.setValue(autosave.value);
     autosave.flush();
@@ -35,6 +36,6 @@ export function useSessionNotes(sessionId: string): SessionNotes {
     if (canAppendHeldText) saveMergedText();
   }, [canAppendHeldText]);
 
-  const notes = status === "ready" ? autosave : { ...autosave, value: heldText, setValue: setHeldText };
-  return { ...notes, error: bodySchema.safeParse(notes.value).error?.issues[0]?.message };
+  const notes = isLoaded ? autosave : { ...autosave, value: heldText, setValue: setHeldText };
+  return { ...notes, isLoaded, error: bodySchema.safeParse(notes.value).error?.issues[0]?.message };
 }
