@@ -228,3 +228,13 @@ describe("payment gates", () => {
     expect(await listAssignments(dog)).toMatchObject([{ frequencyPerDay: 2 }]);
   });
 });
+
+test("a trainer's copies include a starter exercise that the owner had assigned", async () => {
+  const { trainer, owner, dog } = await seedClientFamily();
+  const element = await seedElement(trainer.id);
+  await seedAssignment(dog, { ...element, steps: ["The owner's step."] }, { createdBy: owner.id });
+
+  const copies = await callAs(trainer, listAssignedCopiesCallable, { elementId: element.id });
+
+  expect(copies).toMatchObject([{ dogId: dog.id, isOutdated: true }]);
+});

@@ -17,7 +17,10 @@ const CONCURRENT_DOG_COUNT = 25;
 
 type Copy = { dog: Dog; assignment: Assignment };
 
-/** Reads the assignments that `userId` made from `element`, on the dogs that they still coach. */
+/**
+ * Reads the assignments of `element` on the dogs that `userId` coaches. A trainer's include a starter exercise
+ * that the dog already had; an owner's exclude what a former trainer assigned.
+ */
 async function readCopies(userId: string, element: MethodElement): Promise<Copy[]> {
   if (!isAssignable(element)) return [];
   const [clientDogs, ownedDogs] = await Promise.all([
@@ -34,7 +37,8 @@ async function readCopies(userId: string, element: MethodElement): Promise<Copy[
   );
   return dogs.flatMap((dog, index) => {
     const assignment = parseRecord(collections.assignments(dog.id), element.id, snapshots[index]?.data());
-    return assignment?.createdBy === userId ? [{ dog, assignment }] : [];
+    if (!assignment) return [];
+    return dog.trainerId === userId || assignment.createdBy === userId ? [{ dog, assignment }] : [];
   });
 }
 
