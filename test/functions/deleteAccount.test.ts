@@ -94,6 +94,11 @@ describe("after a trainer deletes their account", () => {
     expect(await listDocumentsNaming(client.trainer)).toEqual([]);
   });
 
+  test("their family gets a notice", async () => {
+    const notices = await listRecords({ collection: collections.notices(client.owner.id) });
+    expect(notices.map(({ title }) => title)).toContain("Your trainer has left Treatpouch");
+  });
+
   test("their family keeps the dog, the plan and the recap", async () => {
     const { dog, assignment } = client;
     expect(await getRecord(collections.dogs, dog.id)).toMatchObject({ archived: false, trainerId: null });

@@ -1,8 +1,10 @@
 import { collections } from "@/domain/collections";
+import { hasFamilyJoined } from "@/domain/households/household";
 import { queryOwnedHouseholds } from "@/domain/queries/accounts";
 import { queryClientHouseholds, queryMemberHouseholds } from "@/domain/queries/dogs";
 import { queryDogsLinkedToTrainer } from "@/domain/queries/households";
 import { accountDeletions } from "@/domain/records/accountRecords";
+import { routes } from "@/domain/routes";
 import { eraseFeedToken } from "../../calendarFeed/eraseFeedToken";
 import {
   commitWrites,
@@ -16,6 +18,7 @@ import { updateDogAccess } from "../../dogs/dogRecords";
 import { deleteHousehold, findHouseholdRecords } from "../../households/householdRecords";
 import { endTrainerLink, removeHouseholdMember } from "../../households/membership";
 import { eraseUserInvites } from "../../invites/eraseUserInvites";
+import { createNotices } from "../../notices/createNotices";
 import { deleteAuthUser } from "../authUsers";
 
 /** Archiving hides the dogs from everyone until the job erases them. */
@@ -37,6 +40,24 @@ async function listClientHouseholdIds(trainerId: string): Promise<Set<string>> {
   return new Set([...households.map(({ id }) => id), ...dogs.map((dog) => dog.householdId)]);
 }
 
+async function notifyClientsOfDeletion(trainerId: string): Promise<void> {
+  const households = await listRecords(queryClientHouseholds(trainerId));
+  await createNotices(
+    {
+      eventKey: `trainerDeleted:${trainerId}`,
+      recipientIds: households.filter(hasFamilyJoined).map(({ ownerId }) => ownerId),
+      kind: "household",
+      title: "Your trainer has left Treatpouch",
+      body: "Upcoming sessions are canceled. You keep the plan, history and recaps.",
+      href: routes.household,
+      // The deletion erases the notices that name its user, and this one has to stay.
+      dogId: null,
+      actorIds: [],
+    },
+    Date.now(),
+  );
+}
+
 /** Sequential, because each transaction queries the dogs collection and concurrent ones can time out on its locks. */
 async function leaveAllHouseholds(userId: string): Promise<void> {
   for (const { id } of await listRecords(queryOwnedHouseholds(userId)))
@@ -55,6 +76,7 @@ export async function revokeAccess(userId: string): Promise<void> {
     deleteRecord(writer, collections.accounts, userId);
     deleteRecord(writer, collections.profiles, userId);
   });
+  await notifyClientsOfDeletion(userId);
   await leaveAllHouseholds(userId);
   await runTransaction(async (transaction) => {
     // The scheduled job can finish the same deletion while the user's own request is still running.
