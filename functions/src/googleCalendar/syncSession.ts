@@ -54,6 +54,7 @@ async function reconcileSession(connection: Connection, sessionId: string): Prom
     findRecord(collections.drafts(trainerId), sessionId),
   ]);
   if (!session || !account) return;
+  const dog = await findRecord(collections.dogs, session.dogId);
 
   const hasSessionChanged = session.updatedAt !== syncedVersion;
   const action = chooseSyncAction({
@@ -61,6 +62,7 @@ async function reconcileSession(connection: Connection, sessionId: string): Prom
     event,
     hasSessionChanged,
     hasOpenDraft: isDraftOpen(draft),
+    isClientDog: dog?.trainerId === trainerId && !dog.archived,
     planTier: account.planTier,
   });
   let sessionUpdatedAt = session.updatedAt;

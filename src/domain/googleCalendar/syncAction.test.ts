@@ -25,6 +25,7 @@ function chooseAction(overrides: Partial<Parameters<typeof chooseSyncAction>[0]>
     event,
     hasSessionChanged: false,
     hasOpenDraft: false,
+    isClientDog: true,
     planTier: "pro",
     ...overrides,
   });
@@ -69,6 +70,11 @@ test("deleting the event of a finished session changes nothing", () => {
 });
 
 test.each([
+  [
+    "This session is already confirmed.",
+    { event: movedEvent, session: { ...session, status: "done" as const } },
+  ],
+  ["Biscuit is no longer your client.", { event: movedEvent, isClientDog: false }],
   ["Moving a session needs Treatpouch Pro.", { event: movedEvent, planTier: "free" as const }],
   ["A session needs a start and an end time.", { event: { ...event, times: null } }],
   ["A session can last up to 12 hours.", { event: { ...event, times: { ...times, end: movedTimes.end } } }],

@@ -27,6 +27,8 @@ type SyncState = {
   hasSessionChanged: boolean;
   /** Cancelling such a session would discard its write-up. */
   hasOpenDraft: boolean;
+  /** False once the trainer link has ended or the dog is deleted. */
+  isClientDog: boolean;
   planTier: PlanTier;
 };
 
@@ -42,30 +44,25 @@ export function matchesEvent(session: TrainingSession, { isDeleted, times }: Cal
 }
 
 /** A move at Google passes the same checks as a move in the app. */
-function chooseMoveAction(sessionId: string, event: CalendarEvent, planTier: PlanTier): SyncAction {
+function chooseMoveAction({ session, isClientDog, planTier }: SyncState, event: CalendarEvent): SyncAction {
+  const createRevertAction = (reason: string): SyncAction => ({ type: "revertEvent", event, reason });
   const { times } = event;
-  if (planTier !== "pro")
-    return { type: "revertEvent", event, reason: "Moving a session needs Treatpouch Pro." };
-  if (!times) return { type: "revertEvent", event, reason: "A session needs a start and an end time." };
-  const issue = moveSessionCallable.input.safeParse({ sessionId, ...times }).error?.issues[0];
-  return issue
-    ? { type: "revertEvent", event, reason: issue.message }
-    : { type: "changeSession", change: times };
+  if (session.status === "done") return createRevertAction("This session is already confirmed.");
+  if (!isClientDog) return createRevertAction(`${session.dogName} is no longer your client.`);
+  if (planTier !== "pro") return createRevertAction("Moving a session needs Treatpouch Pro.");
+  if (!times) return createRevertAction("A session needs a start and an end time.");
+  const issue = moveSessionCallable.input.safeParse({ sessionId: session.id, ...times }).error?.issues[0];
+  return issue ? createRevertAction(issue.message) : { type: "changeSession", change: times };
 }
 
 /** Chooses what makes a session and its event agree. When both changed the session wins: the family knows its time. */
-export function chooseSyncAction({
-  session,
-  event,
-  hasSessionChanged,
-  hasOpenDraft,
-  planTier,
-}: SyncState): SyncAction {
+export function chooseSyncAction(state: SyncState): SyncAction {
+  const { session, event, hasSessionChanged, hasOpenDraft } = state;
   if (!event) return { type: session.status === "cancelled" ? "none" : "createEvent" };
   if (matchesEvent(session, event)) return { type: "none" };
   if (session.status === "cancelled") return { type: "deleteEvent", event };
   if (hasSessionChanged) return { type: "updateEvent", event };
-  if (session.status === "done" || (event.isDeleted && hasOpenDraft)) return { type: "none" };
-  if (event.isDeleted) return { type: "changeSession", change: { status: "cancelled" } };
-  return chooseMoveAction(session.id, event, planTier);
+  if (!event.isDeleted) return chooseMoveAction(state, event);
+  if (session.status === "done" || hasOpenDraft) return { type: "none" };
+  return { type: "changeSession", change: { status: "cancelled" } };
 }
