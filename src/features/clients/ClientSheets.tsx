@@ -28,7 +28,13 @@ export function RenameClientSheet({ client, onClose }: ClientSheetProps): ReactE
     <FormSheet title="Rename client" form={form} submitLabel="Save" onClose={onClose}>
       <Field form={form} name="name">
         {(input) => (
-          <TextField label="Family name" autoCapitalize="words" onSubmitEditing={form.submit} {...input} />
+          <TextField
+            label="Family name"
+            hint="The family and their helpers see this name."
+            autoCapitalize="words"
+            onSubmitEditing={form.submit}
+            {...input}
+          />
         )}
       </Field>
     </FormSheet>

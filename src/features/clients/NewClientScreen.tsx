@@ -39,7 +39,15 @@ export function NewClientScreen(): ReactElement {
   return (
     <FormScreen title="New client" backHref={routes.clients} form={form} submitLabel="Add client">
       <Field form={form} name="name">
-        {(input) => <TextField label="Family name" autoCapitalize="words" autoCorrect={false} {...input} />}
+        {(input) => (
+          <TextField
+            label="Family name"
+            hint="The family and their helpers see this name."
+            autoCapitalize="words"
+            autoCorrect={false}
+            {...input}
+          />
+        )}
       </Field>
       <Field form={form} name="contactEmail">
         {(input) => (
