@@ -9,6 +9,8 @@ import {
 import { getRecordingFile } from "./recordingFiles";
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
+const STALL_CHECK_INTERVAL_MS = 500;
+const MAX_STALLED_CHECK_COUNT = 4;
 
 /** On iOS, `startRecorder` asks by itself and rejects on a denial. */
 async function requestAndroidPermission(): Promise<boolean> {
@@ -16,14 +18,37 @@ async function requestAndroidPermission(): Promise<boolean> {
   return result === PermissionsAndroid.RESULTS.GRANTED;
 }
 
-/** Resolves to null when the microphone is denied. */
-export async function startRecording(recordingId: string): Promise<ActiveRecording | null> {
+/**
+ * When a call or an alarm takes the microphone on iOS, the library only stops reporting progress. Checks are
+ * counted, not timed, so that a blocked JavaScript thread is no interruption. Returns the function that stops.
+ */
+function watchForInterruption(sound: ReturnType<typeof createSound>, onInterrupt: () => void): () => void {
+  let stalledCheckCount = 0;
+  sound.addRecordBackListener(() => {
+    stalledCheckCount = 0;
+  });
+  const timer = setInterval(() => {
+    stalledCheckCount += 1;
+    if (stalledCheckCount === MAX_STALLED_CHECK_COUNT) onInterrupt();
+  }, STALL_CHECK_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    sound.removeRecordBackListener();
+  };
+}
+
+/** Resolves to null when the microphone is denied. `onInterrupt` runs when the system ends the recording. */
+export async function startRecording(
+  recordingId: string,
+  onInterrupt: () => void,
+): Promise<ActiveRecording | null> {
   if (Platform.OS === "android" && !(await requestAndroidPermission())) return null;
   const file = getRecordingFile(recordingId);
   file.parentDirectory.create({ idempotent: true });
   // Both native recorders take a file path and not a URI.
   const filePath = decodeURI(file.uri.replace("file://", ""));
   const sound = createSound();
+  sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
   try {
     await sound.startRecorder(filePath, {
       AudioChannels: VOICE_ENCODING.channelCount,
@@ -34,8 +59,10 @@ export async function startRecording(recordingId: string): Promise<ActiveRecordi
     if (String(error).includes("permission denied")) return null;
     throw error;
   }
+  const stopWatching = watchForInterruption(sound, onInterrupt);
   return {
     async stop() {
+      stopWatching();
       await sound.stopRecorder();
     },
   };

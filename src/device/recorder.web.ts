@@ -18,14 +18,18 @@ async function openMicrophone(): Promise<MediaStream | null> {
   }
 }
 
-/** Resolves to null when the microphone is denied or missing. */
-export async function startRecording(recordingId: string): Promise<ActiveRecording | null> {
+/** Resolves to null when the microphone is denied or missing. `onInterrupt` runs when it is disconnected. */
+export async function startRecording(
+  recordingId: string,
+  onInterrupt: () => void,
+): Promise<ActiveRecording | null> {
   const stream = await openMicrophone();
   if (!stream) return null;
   const recorder = new MediaRecorder(stream, { audioBitsPerSecond: VOICE_ENCODING.bitsPerSecond });
   const recordedBlob = new Promise<Blob>((resolve) => {
     recorder.ondataavailable = ({ data }) => resolve(data);
   });
+  for (const track of stream.getTracks()) track.onended = onInterrupt;
   recorder.start();
   return {
     async stop() {

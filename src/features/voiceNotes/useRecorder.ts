@@ -14,8 +14,11 @@ export type Recorder = AudioActivity & { startedAt: number; isDenied: boolean };
 export function useRecorder(sessionId: string): Recorder {
   const voiceNote = useVoiceNote(sessionId);
   const [attempt, setAttempt] = useState({ startedAt: 0, isDenied: false });
-  const activity = useAudioActivity(async () => {
-    const recording = await startRecording(sessionId);
+  const activity = useAudioActivity(async (stopActivity) => {
+    const recording = await startRecording(sessionId, () => {
+      stopActivity();
+      showToast({ message: "The recording was interrupted. What you said until then is saved." });
+    });
     const startedAt = Date.now();
     setAttempt({ startedAt, isDenied: recording === null });
     if (!recording) return null;

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { PermissionsAndroid, Platform } from "react-native";
 import { createSound } from "react-native-nitro-sound";
 import { eraseAllRecordings, readRecording } from "@/device/recordingStore";
 import { LIMITS } from "@/domain/limits";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
+import { pressButton } from "../../../test/unit/pressButton";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 
 const sound = jest.mocked(createSound());
@@ -15,10 +16,6 @@ beforeEach(async () => {
   const { dog } = signInWithDog("trainer");
   await renderApp(`/session/visit/notes?dogId=${dog.id}`);
 });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function recordFor(durationMs: number) {
   await pressButton("Record a voice note");
@@ -47,6 +44,14 @@ test("stops at 10 minutes and keeps the recording", async () => {
 
   expect(await screen.findByText("10:00 · On this device")).toBeTruthy();
   expect(sound.stopRecorder).toHaveBeenCalledTimes(1);
+});
+
+test("a recording that stops reporting progress is ended and kept", async () => {
+  sound.addRecordBackListener.mockImplementationOnce(() => {});
+
+  await recordFor(60_000);
+
+  expect(await screen.findByText("0:02 · On this device")).toBeTruthy();
 });
 
 test("a denied microphone leaves text notes", async () => {

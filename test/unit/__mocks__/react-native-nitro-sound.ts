@@ -2,9 +2,15 @@ import { File } from "expo-file-system";
 
 // Records into jest-expo's in-memory file system. Jest applies it to every test.
 
+let progressTimer: ReturnType<typeof setInterval>;
+
 const fakeSound = {
   startRecorder: jest.fn(async (filePath: string) => new File(`file://${filePath}`).write("audio")),
   stopRecorder: jest.fn(),
+  addRecordBackListener: jest.fn((onProgress: () => void) => {
+    progressTimer = setInterval(onProgress, 250);
+  }),
+  removeRecordBackListener: jest.fn(() => clearInterval(progressTimer)),
   startPlayer: jest.fn(),
   stopPlayer: jest.fn(),
   setSubscriptionDuration: jest.fn(),
