@@ -69,6 +69,7 @@ const config: ExpoConfig = {
     "expo-localization",
     "expo-web-browser",
     "@react-native-community/datetimepicker",
+    "./scripts/withoutLaunchLinkReplay",
   ],
   extra: {
     TREATPOUCH_PUBLIC_URL: publicUrl,

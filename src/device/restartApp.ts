@@ -1,7 +1,7 @@
 import { reloadAppAsync } from "expo";
 import { clearInitialURL } from "expo-linking";
 
-/** Restarts at the start route, not at the link that launched the app. */
+/** On iOS this restarts at the start route. On Android the router reads the launch link from the activity again. */
 export function restartApp(): void {
   clearInitialURL();
   void reloadAppAsync();
