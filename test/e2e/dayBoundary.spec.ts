@@ -52,6 +52,25 @@ test("case 3: an app that leaves at 23:50 and returns offline at 07:00 shows the
   await expect(getButton(page, "Log Fluoxetine")).toBeVisible();
 });
 
+test("a monthly dose that came due while the app was offline stays on Today", async ({ openApp }) => {
+  const { owner, dog } = await seedFamily();
+  const date = getDogDate(dog);
+  await seedRoutineItem(dog);
+  await seedRoutineItem(dog, {
+    ...PILL_FIELDS,
+    recurrence: { type: "monthly" },
+    startDate: addDays(date, 1),
+  });
+  await seedHistory(dog, () => ({ by: owner }));
+  const page = await openApp(owner, routes.today, startClockAt(getEpochMs(date, "23:50", dog.timezone)));
+  await expect(getVisibleText(page, "1-day streak")).toBeVisible();
+
+  await setOnline(page, false);
+  await resumeAppAt(page, getEpochMs(addDays(date, 2), "07:00", dog.timezone));
+
+  await expect(getTaskRow(page, "Fluoxetine")).toContainText("Check if anyone gave this");
+});
+
 test("offline, a past day that was never loaded shows the plan", async ({ openApp }) => {
   const { owner, dog } = await seedFamily({ ageDays: 7 });
   await seedRoutineItem(dog);

@@ -3,7 +3,7 @@ import { getDogDate, seedFamily } from "../../dev/seed/dogs";
 import { seedHistory } from "../../dev/seed/history";
 import { PILL_FIELDS } from "../../dev/seed/logs";
 import { seedRoutineItem } from "../../dev/seed/plans";
-import { expect, getButton, getVisibleText, setOnline, test } from "./fixtures";
+import { expect, getButton, getField, getVisibleText, setOnline, test } from "./fixtures";
 import { getTaskRow } from "./todayPage";
 
 const DOUBLE_DOSE_WARNING = "Sam and Priya each logged this dose.";
@@ -55,4 +55,23 @@ test("a missed monthly dose is overdue until it is logged, unless it predates th
 
   await expect(page.getByTestId("task-row")).toHaveText([/Flea tablet.*Given by Sam/]);
   await expect(getVisibleText(page, "Overdue")).toHaveCount(0);
+});
+
+test("a medication cannot be restarted on the day that its late dose was given", async ({ openApp }) => {
+  const { owner, dog } = await seedFamily({ ageDays: 3 });
+  const pill = await seedRoutineItem(dog, {
+    ...PILL_FIELDS,
+    recurrence: { type: "monthly" },
+    startDate: getDogDate(dog, -3),
+  });
+  await seedHistory(dog, () => null);
+  const page = await openApp(owner);
+  await getVisibleText(page, pill.title).click();
+  await getButton(page, "Mark given").click();
+  await getButton(page, "Edit in the plan").click();
+
+  await getField(page, "First day").fill(getDogDate(dog));
+  await getButton(page, "Save").click();
+
+  await expect(page.getByRole("alert")).toContainText("A late dose was given today");
 });

@@ -140,3 +140,12 @@ test("notes, the draft and recaps", async ({ openApp }) => {
   await seedSession(dog, 7, "09:00");
   await inspectAt(ownerPage, getVisibleText(ownerPage, "Next session with Dana"), "recaps");
 });
+
+test("the briefing with unfinished notes", async ({ openApp }) => {
+  const { trainer, dog } = await seedClientFamily();
+  const page = await openApp(trainer, routes.briefing(dog.id));
+  await getButton(page, "Add session notes").click();
+  await getField(page, "Notes").fill("Met in the park.");
+  await getButton(page, "Back").click();
+  await inspectAt(page, getVisibleText(page, "Unfinished notes"), "briefing-unfinished-notes");
+});
