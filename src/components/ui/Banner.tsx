@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { LiveText } from "./LiveText";
 import { TONES } from "./tones";
 
 const DEFAULT_ICONS = {
@@ -16,6 +16,7 @@ type BannerProps = {
   tone?: keyof typeof DEFAULT_ICONS;
   icon?: IconName;
   action?: ReactNode;
+  announcesOnMount?: boolean;
 };
 
 export function Banner({
@@ -23,6 +24,7 @@ export function Banner({
   tone = "neutral",
   icon = DEFAULT_ICONS[tone],
   action,
+  announcesOnMount = tone === "caution" || tone === "danger",
 }: BannerProps): ReactElement {
   const { background, color } = TONES[tone];
   return (
@@ -30,15 +32,15 @@ export function Banner({
       className={`min-h-target flex-row items-center gap-8 rounded-button pl-12 ${action ? "" : "pr-12"} ${background}`}
     >
       <Icon name={icon} color={color} />
-      <Text
+      <LiveText
         role={tone === "danger" ? "alert" : undefined}
-        aria-live="polite"
+        announcesOnMount={announcesOnMount}
         variant="detail"
         color={color}
         className="flex-1 py-12"
       >
         {message}
-      </Text>
+      </LiveText>
       {action}
     </View>
   );

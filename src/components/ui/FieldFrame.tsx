@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
+import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 
 export type FieldLabels = { label: string; hint?: string; error?: string };
@@ -15,9 +16,9 @@ export function getInputBoxClasses(isFocused: boolean, error: string | undefined
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="detail" color="danger">
+    <LiveText role="alert" announcesOnMount variant="detail" color="danger">
       {message}
-    </Text>
+    </LiveText>
   );
 }
 

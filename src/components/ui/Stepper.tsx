@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatDuration } from "@/domain/text";
 import { FieldFrame, getInputBoxClasses, type InputProps } from "./FieldFrame";
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
+import { LiveText } from "./LiveText";
 
 type StepperProps = InputProps<number> & {
   /** The values to step through, in ascending order. `value` may lie between two of them. */
@@ -32,9 +32,7 @@ export function Stepper({
           isDisabled={lowerValue === value}
           onPress={() => onChange(lowerValue)}
         />
-        <Text aria-live="polite" className="flex-1 text-center">
-          {formatValue(value)}
-        </Text>
+        <LiveText className="flex-1 text-center">{formatValue(value)}</LiveText>
         <IconButton
           icon="plus"
           variant="plain"

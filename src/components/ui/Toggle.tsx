@@ -15,6 +15,7 @@ export function Toggle({
     <Pressable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

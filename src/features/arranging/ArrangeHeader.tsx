@@ -4,6 +4,7 @@ import { useFormatter } from "@/components/FormatterContext";
 import { Choice, type ChoiceOption } from "@/components/ui/Choice";
 import { IconButton } from "@/components/ui/IconButton";
 import { Heading, Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { ArrangementScope } from "@/domain/arranging/acceptArrangement";
 import { addDays, type LocalDate } from "@/domain/dates";
 import type { ArrangementState } from "./useArrangement";
@@ -15,6 +16,7 @@ export function ArrangeHeader({ state, today, isManual }: ArrangeHeaderProps): R
   const { formatDate } = useFormatter();
   const { date, scope } = state.arrangement;
   const weekdayName = formatDate(date, "weekdayLong");
+  useAnnouncement(formatDate(date, "full"), { announcesOnMount: false });
   const scopeOptions: (ChoiceOption<ArrangementScope> & { hint: string })[] = [
     {
       value: "weekday",

@@ -39,6 +39,7 @@ export function EmailSentBanner({ email }: { email: string | null }): ReactEleme
     <Banner
       tone="good"
       icon="email-check-outline"
+      announcesOnMount
       message={`We emailed ${email}. Open the message on any device to continue.`}
     />
   );

@@ -3,10 +3,11 @@ import { collections } from "@/domain/collections";
 import { routes } from "@/domain/routes";
 import { buildAssignment } from "../../../dev/seed/records";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
+import { pressButton } from "../../../test/unit/pressButton";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 
 async function pressButtons(names) {
-  for (const name of names) fireEvent.press(await screen.findByRole("button", { name }));
+  for (const name of names) await pressButton(name);
 }
 
 async function renderExercise(assignment) {

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { LiveText } from "@/components/ui/LiveText";
 import { Text } from "@/components/ui/Text";
 import { playSuccessHaptic } from "@/device/haptics";
 import { MINUTE_MS } from "@/domain/dates";
@@ -37,9 +38,9 @@ export function PracticeTimer({ durationMin, stopwatch }: PracticeTimerProps): R
         />
       </View>
       <ProgressBar label="Practice time" fraction={1 - remainingMs / durationMs} isOnHero />
-      <Text aria-live="polite" variant="label" color="on-hero">
+      <LiveText variant="label" color="on-hero">
         {hasExpired ? "Time's up. End on a good one." : "Short and happy is the goal."}
-      </Text>
+      </LiveText>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
+import { LiveText } from "@/components/ui/LiveText";
 import { TRY_COUNT } from "@/domain/day/practice";
 
 function TryMark({ isSuccess }: { isSuccess: boolean | undefined }): ReactElement {
@@ -15,9 +15,9 @@ function TryMark({ isSuccess }: { isSuccess: boolean | undefined }): ReactElemen
 export function TryTally({ tries, onUndo }: { tries: boolean[]; onUndo: () => void }): ReactElement {
   const successCount = tries.filter(Boolean).length;
   const status = (
-    <Text aria-live="polite" variant="detail" color="faint">
+    <LiveText variant="detail" color="faint">
       {tries.length === 0 ? "Mark each one below" : `${successCount} of ${tries.length} right`}
-    </Text>
+    </LiveText>
   );
   return (
     <Section title="Five tries" trailing={status}>

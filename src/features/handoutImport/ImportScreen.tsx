@@ -7,6 +7,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
+import { LiveText } from "@/components/ui/LiveText";
 import { Heading, Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
 import { LIMITS } from "@/domain/limits";
@@ -29,9 +30,9 @@ function ProgressCard({ fileName, stage }: UploadProgress): ReactElement {
         {`Reading ${fileName}`}
       </Heading>
       <ProgressBar isOnHero label="Import progress" fraction={STAGES[stage].fraction} />
-      <Text aria-live="polite" variant="label" color="on-hero">
+      <LiveText announcesOnMount variant="label" color="on-hero">
         {STAGES[stage].label}
-      </Text>
+      </LiveText>
     </Card>
   );
 }

@@ -1,20 +1,14 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { collections } from "@/domain/collections";
 import { routes } from "@/domain/routes";
 import { buildElement } from "../../../dev/seed/records";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
+import { pressButton } from "../../../test/unit/pressButton";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 
 jest.mock("@/device/pickDocument", () => ({
   pickDocument: async () => ({ name: "mat.txt", byteCount: 3, readBase64: async () => "U2l0" }),
 }));
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
 
 test("a new activity is saved with its pasted steps and without blank ones", async () => {
   signInWithDog("trainer");

@@ -3,6 +3,7 @@ import { useSyncExternalStore, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { LiveText } from "@/components/ui/LiveText";
 import { Text } from "@/components/ui/Text";
 import { useLocalValue } from "@/data/useLocalValue";
 import { createObservable } from "@/domain/observable";
@@ -22,11 +23,7 @@ export function ReminderBanner(): ReactElement | null {
   const unexpiredDismissedIds = reminders.map(({ id }) => id).filter((id) => dismissedIds.includes(id));
 
   return (
-    <View
-      testID="reminder-banner"
-      aria-live="polite"
-      className="mx-16 mb-8 flex-row items-center rounded-button bg-tint"
-    >
+    <View testID="reminder-banner" className="mx-16 mb-8 flex-row items-center rounded-button bg-tint">
       <Pressable
         role="button"
         onPress={() => router.push(routes.task(reminder.dogId, reminder.taskId))}
@@ -34,9 +31,9 @@ export function ReminderBanner(): ReactElement | null {
       >
         <Icon name="bell-ring-outline" />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={2}>
+          <LiveText announcesOnMount variant="label" numberOfLines={2}>
             {reminder.title}
-          </Text>
+          </LiveText>
           <Text variant="detail" color="soft" numberOfLines={2}>
             {reminder.body}
           </Text>

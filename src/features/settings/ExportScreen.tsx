@@ -50,7 +50,7 @@ export function ExportScreen(): ReactElement {
   const footer = (
     <>
       <ErrorBanner message={dataExport.error} />
-      {isFileReady && <Banner tone="good" message="Your file is ready." />}
+      {isFileReady && <Banner tone="good" announcesOnMount message="Your file is ready." />}
       {dataExport.isRunning && !isFileReady && (
         <>
           <Text variant="detail" color="soft">

@@ -1,18 +1,15 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import { collections } from "@/domain/collections";
 import { routes } from "@/domain/routes";
 import { buildAssignment, buildElement } from "../../../dev/seed/records";
 import { fakeBackend } from "../../../test/unit/fakeBackend";
+import { pressButton } from "../../../test/unit/pressButton";
 import { renderApp, signInWithDog } from "../../../test/unit/renderApp";
 import { trainingRoutes } from "./trainingRoutes";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("react-native-sortables", () => jest.requireActual("../../../test/unit/sortablesMock"));
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
-}
 
 test("assigning sends the chosen element with its schedule", async () => {
   const { dog, userId } = signInWithDog("trainer");

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
+import { LiveText } from "@/components/ui/LiveText";
 import { callServer } from "@/data/callServer";
 import {
   deleteMilestoneCallable,
@@ -46,9 +46,9 @@ export function MilestoneActionsSheet({
 
   return (
     <Sheet title={milestone.title} onClose={onClose}>
-      <Text aria-live="polite" color="soft">
+      <LiveText color="soft">
         {joinDetails([`Milestone ${index + 1} of ${milestoneCount}`, formatTargets(milestone)])}
-      </Text>
+      </LiveText>
       <ErrorBanner message={reachedToggle.error ?? moveUp.error ?? moveDown.error} />
       <View className="gap-8">
         {!isMetByLevels && (
