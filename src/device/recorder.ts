@@ -9,8 +9,7 @@ import {
 import { getRecordingFile } from "./recordingFiles";
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
-const STALL_CHECK_INTERVAL_MS = 500;
-const MAX_STALLED_CHECK_COUNT = 4;
+const STALL_CHECK_INTERVAL_MS = 2_000;
 
 /** On iOS, `startRecorder` asks by itself and rejects on a denial. */
 async function requestAndroidPermission(): Promise<boolean> {
@@ -19,17 +18,22 @@ async function requestAndroidPermission(): Promise<boolean> {
 }
 
 /**
- * When a call or an alarm takes the microphone on iOS, the library only stops reporting progress. Checks are
- * counted, not timed, so that a blocked JavaScript thread is no interruption. Returns the function that stops.
+ * When a call or an alarm takes the microphone on iOS, the library only stops reporting progress. Scrolling
+ * stops the reports too, so a stall is confirmed with `pauseRecorder`, which rejects unless it is recording.
+ * Returns the function that stops watching.
  */
 function watchForInterruption(sound: ReturnType<typeof createSound>, onInterrupt: () => void): () => void {
-  let stalledCheckCount = 0;
+  let hasProgressed = false;
   sound.addRecordBackListener(() => {
-    stalledCheckCount = 0;
+    hasProgressed = true;
   });
   const timer = setInterval(() => {
-    stalledCheckCount += 1;
-    if (stalledCheckCount === MAX_STALLED_CHECK_COUNT) onInterrupt();
+    if (!hasProgressed)
+      sound
+        .pauseRecorder()
+        .then(() => sound.resumeRecorder())
+        .catch(onInterrupt);
+    hasProgressed = false;
   }, STALL_CHECK_INTERVAL_MS);
   return () => {
     clearInterval(timer);

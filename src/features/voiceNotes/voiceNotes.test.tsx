@@ -46,8 +46,18 @@ test("stops at 10 minutes and keeps the recording", async () => {
   expect(sound.stopRecorder).toHaveBeenCalledTimes(1);
 });
 
-test("a recording that stops reporting progress is ended and kept", async () => {
+test("a recording continues while only its progress reports have stopped", async () => {
   sound.addRecordBackListener.mockImplementationOnce(() => {});
+
+  await recordFor(3_000);
+
+  expect(sound.resumeRecorder).toHaveBeenCalledTimes(1);
+  expect(sound.stopRecorder).not.toHaveBeenCalled();
+});
+
+test("a recording that the system interrupts is ended and kept", async () => {
+  sound.addRecordBackListener.mockImplementationOnce(() => {});
+  sound.pauseRecorder.mockRejectedValueOnce(new Error("Recorder is not recording"));
 
   await recordFor(60_000);
 

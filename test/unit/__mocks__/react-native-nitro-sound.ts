@@ -6,6 +6,8 @@ let progressTimer: ReturnType<typeof setInterval>;
 
 const fakeSound = {
   startRecorder: jest.fn(async (filePath: string) => new File(`file://${filePath}`).write("audio")),
+  pauseRecorder: jest.fn(async () => "Recorder paused"),
+  resumeRecorder: jest.fn(),
   stopRecorder: jest.fn(),
   addRecordBackListener: jest.fn((onProgress: () => void) => {
     progressTimer = setInterval(onProgress, 250);
