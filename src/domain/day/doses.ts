@@ -6,12 +6,8 @@ import { isCompleted, listActiveLogs, type FoldedTask } from "./foldLogs";
 import { planTasks } from "./planTasks";
 import { isDueOn, type RecurringItem } from "./recurrence";
 
-export type DayTask = FoldedTask & {
-  /** Marks an earlier date's dose that is shown on Today. */
-  isCarriedOver?: boolean;
-  /** Marks such a dose when this device has not received its logs, so that it may have been given. */
-  hasUnknownLogs?: boolean;
-};
+/** `isCarriedOver` marks an earlier date's dose that is shown on Today. */
+export type DayTask = FoldedTask & { isCarriedOver?: boolean };
 
 function areIndependentLogs(first: Log, second: Log): boolean {
   return (
@@ -89,7 +85,7 @@ export function selectLatestDoses(
  * which the medication was in the app.
  */
 export function selectCarriedOverDoses(
-  latestDoses: DayTask[],
+  latestDoses: FoldedTask[],
   { joinedOn, timezone }: Pick<DogAccess, "joinedOn" | "timezone">,
   today: LocalDate,
 ): DayTask[] {

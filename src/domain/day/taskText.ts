@@ -2,7 +2,6 @@ import { getLocalDate, type LocalDate } from "../dates";
 import type { Formatter } from "../formatter";
 import type { Log, LogStatus, TaskDetails } from "../records/task";
 import { formatDuration, getFirstName, joinDetails } from "../text";
-import type { DayTask } from "./doses";
 
 export type TimeContext = { formatter: Formatter; timezone: string };
 
@@ -51,7 +50,7 @@ export function formatDoubleDoseWarning(doubleDoseLogs: Log[]): string {
   return `${names.slice(0, -1).join(", ")} and ${names.at(-1)} each logged this dose. It may have been given more than once.`;
 }
 
-/** The label of a pending, carried-over dose. */
-export function formatOverdueLabel({ hasUnknownLogs }: DayTask): string {
-  return hasUnknownLogs ? "Check if anyone gave this" : "Overdue";
+/** The label of a pending, carried-over dose. A device that is out of sync cannot know that nobody gave it. */
+export function formatOverdueLabel({ isInSync }: { isInSync: boolean }): string {
+  return isInSync ? "Overdue" : "Check if anyone gave this";
 }

@@ -125,6 +125,15 @@ test("a given dose stays given when its time is moved in one edit and added back
   expect(listDoses(restored, logs)).toEqual(["08:00 done", "20:00 pending"]);
 });
 
+test("a given untimed dose stays given when one edit times it and the next adds a second", () => {
+  const item = buildMedication(null);
+  const logs = logFirstDose(item);
+  const timed = editTimes(item, [["08:00", "slot1"]], logs);
+  const doubled = editTimes(timed, [["08:00", "slot1"], ["20:00"]], logs);
+
+  expect(listDoses(doubled, logs)).toEqual(["null done", "20:00 pending"]);
+});
+
 test("an edit gives distinct slot ids, and new ones only for additional times", () => {
   const timesArbitrary = fc
     .tuple(fc.uniqueArray(fc.nat(23), { minLength: 1, maxLength: 9 }), fc.nat(3))

@@ -17,15 +17,16 @@ function sortByTime<Item extends Timed>(items: Item[]): Item[] {
 }
 
 /**
- * The item's slots. One that was logged today has the time of its log, even if an earlier edit moved or removed
- * it. An untimed slot stays untimed, because its log's time came from an arrangement.
+ * The item's slots, and those that were logged today and removed by an earlier edit. A slot that an earlier edit
+ * moved from one time to another has the time of its log.
  */
 export function listReusableSlots(item: RoutineItem, todayLogs: Log[]): Slot[] {
-  const loggedSlots = listActiveLogs(todayLogs)
-    .filter(({ task }) => task.sourceId === item.id)
-    .map(({ task }) => ({ id: task.slotId, time: task.scheduledTime }));
-  const untimedSlots = item.slots.filter(({ time }) => time === null);
-  const slotsById = new Map([...item.slots, ...loggedSlots, ...untimedSlots].map((slot) => [slot.id, slot]));
+  const slotsById = new Map(item.slots.map((slot) => [slot.id, slot]));
+  for (const { task } of listActiveLogs(todayLogs).filter((log) => log.task.sourceId === item.id)) {
+    const slot = slotsById.get(task.slotId);
+    if (!slot || (slot.time !== null && task.scheduledTime !== null))
+      slotsById.set(task.slotId, { id: task.slotId, time: task.scheduledTime });
+  }
   return [...slotsById.values()];
 }
 

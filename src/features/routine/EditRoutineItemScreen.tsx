@@ -17,7 +17,7 @@ import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { FormScreen } from "../forms/FormContainers";
 import { useEnsureCanEdit } from "../plan/useEnsureCanEdit";
 import { NotInPlanScreen } from "../tasks/NotInPlanScreen";
-import { useCarriedOverDoses } from "../tasks/useCarriedOverDoses";
+import { useLateDoses } from "../tasks/useCarriedOverDoses";
 import { RoutineItemFields } from "./RoutineItemFields";
 import { useRoutineForm } from "./useRoutineForm";
 
@@ -26,7 +26,7 @@ const FALLBACK_TITLE = "Edit the plan";
 function EditItemForm({ dog, item }: { dog: Dog; item: RoutineItem }): ReactElement {
   const today = useToday(dog.timezone);
   const { data: todayLogs } = useQuery(queryLogs(dog.id, today), { keepOffline: true });
-  const lateDoses = useCarriedOverDoses(dog).filter(({ sourceId }) => sourceId === item.id);
+  const lateDoses = useLateDoses(dog, item.kind === "medication" ? [item] : []);
   const form = useRoutineForm(dog, item, { todayLogs, isLateDoseGivenToday: lateDoses.some(isCompleted) });
   const ensureCanEdit = useEnsureCanEdit(dog);
   const [isDeleting, setIsDeleting] = useState(false);

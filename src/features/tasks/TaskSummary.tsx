@@ -29,7 +29,7 @@ export function TaskSummary({ dog, task, pendingMessage, lastSyncText }: TaskSum
         <Pill label={formatter.formatDate(task.date, "medium")} />
         <Pill label={formatTaskTiming(task, formatter)} />
         {task.isCarriedOver && task.status === "pending" && (
-          <Pill tone="caution" label={formatOverdueLabel(task)} />
+          <Pill tone="caution" label={formatOverdueLabel({ isInSync: lastSyncText === null })} />
         )}
       </View>
       <Banner

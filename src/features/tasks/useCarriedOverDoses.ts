@@ -12,6 +12,7 @@ import { foldTask } from "@/domain/day/foldLogs";
 import { queryTaskLogs } from "@/domain/queries/day";
 import { queryEndedMedications, queryLatestTasks } from "@/domain/queries/today";
 import type { Dog } from "@/domain/records/dog";
+import type { RoutineItem } from "@/domain/records/plan";
 import { usePlan } from "../dogs/usePlan";
 
 /** The missed last dose of a finished course is shown for at most this long. */
@@ -19,19 +20,10 @@ const ENDED_COURSE_LOOKBACK_DAYS = 31;
 
 const OFFLINE = { keepOffline: true };
 
-/** The earlier doses of infrequent medication that are overdue, or that were overdue and were logged today. */
-export function useCarriedOverDoses(dog: Dog): DayTask[] {
+/** The latest earlier doses of `medications` that are pending, or that were logged late today. */
+export function useLateDoses(dog: Dog, medications: RoutineItem[]): DayTask[] {
   const today = useToday(dog.timezone);
-  const { routineItems } = usePlan(dog.id).data;
-  const { data: endedMedications } = useQuery(
-    queryEndedMedications(dog.id, addDays(today, -ENDED_COURSE_LOOKBACK_DAYS), addDays(today, -1)),
-    { ...OFFLINE, cacheName: "endedMedications" },
-  );
   const { data: summary } = useDocument(collections.summaries, dog.id, OFFLINE);
-  // A course that has only just ended is in both lists.
-  const medications = [
-    ...new Map([...routineItems, ...endedMedications].map((item) => [item.id, item])).values(),
-  ].filter(isInfrequentMedication);
   const taskResults = useQueries(
     medications.map(({ id, slots }) => queryLatestTasks(dog.id, id, slots.length)),
     OFFLINE,
@@ -51,10 +43,24 @@ export function useCarriedOverDoses(dog: Dog): DayTask[] {
   const latestDoses = tasks.flatMap((task, index) => {
     const logs = logResults[index];
     if (!logs || logs.status === "loading") return [];
-    const hasUnknownLogs = logs.status === "failed";
     // Without its logs, the stored status still shows that a dose was logged.
-    if (hasUnknownLogs && task.status !== "pending") return [];
-    return { ...foldTask(task, logs.data), hasUnknownLogs };
+    if (logs.status === "failed" && task.status !== "pending") return [];
+    return foldTask(task, logs.data);
   });
   return selectCarriedOverDoses(latestDoses, dog, today);
+}
+
+/** The earlier doses of infrequent medication that are overdue, or that were overdue and were logged today. */
+export function useCarriedOverDoses(dog: Dog): DayTask[] {
+  const today = useToday(dog.timezone);
+  const { routineItems } = usePlan(dog.id).data;
+  const { data: endedMedications } = useQuery(
+    queryEndedMedications(dog.id, addDays(today, -ENDED_COURSE_LOOKBACK_DAYS), addDays(today, -1)),
+    { ...OFFLINE, cacheName: "endedMedications" },
+  );
+  // A course that has only just ended is in both lists.
+  const medications = [
+    ...new Map([...routineItems, ...endedMedications].map((item) => [item.id, item])).values(),
+  ].filter(isInfrequentMedication);
+  return useLateDoses(dog, medications);
 }

@@ -81,7 +81,11 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
       }
     >
       {isPending && task.isCarriedOver && (
-        <RowNote icon="clock-alert-outline" color="caution" text={formatOverdueLabel(task)} />
+        <RowNote
+          icon="clock-alert-outline"
+          color="caution"
+          text={formatOverdueLabel({ isInSync: lastSyncText === null })}
+        />
       )}
       {isPending && task.hasNoFreeTime && (
         <RowNote icon="clock-alert-outline" color="caution" text="No free time" />
