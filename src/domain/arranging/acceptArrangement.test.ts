@@ -38,7 +38,7 @@ function buildContext(planOverrides: Partial<Plan> = {}): ArrangingContext {
 function acceptPreview(context: ArrangingContext, overrides: Partial<Arrangement> = {}): ArrangingContext {
   const schedule = acceptArrangement(
     context,
-    { scope: "weekday", date: MONDAY, editsByDate: {}, scopesByDate: {}, ...overrides },
+    { scope: "weekday", date: MONDAY, editsByDate: {}, everyDayEdits: {}, scopesByDate: {}, ...overrides },
     MONDAY,
   );
   return { ...context, dog: { ...context.dog, plan: { ...context.dog.plan, schedule } } };
@@ -115,16 +115,34 @@ test.each(["weekday", "week"] as const)(
   },
 );
 
-test("a hand-placed exercise keeps its time when a rest day is arranged and then cancelled", () => {
-  const routineItems = [buildRoutineItem({ kind: "walk", title: "Walk", times: [null] })];
-  const editsByDate = { [MONDAY]: { Recall_1: { time: "18:00", isHandPlaced: true } } };
-  const setRestDates = ({ dog }, restDates) =>
-    buildContext({ routineItems, schedule: { ...dog.plan.schedule, restDates } });
-  const arranged = acceptPreview(buildContext({ routineItems }), { editsByDate });
+test.each([
+  ["weekday", "18:00"],
+  ["date", "07:00"],
+] as const)(
+  "an exercise hand-placed by %s stays at %s when a rest day is arranged and then cancelled",
+  (scope, time) => {
+    const routineItems = [buildRoutineItem({ kind: "walk", title: "Walk", times: [null] })];
+    const editsByDate = { [MONDAY]: { Recall_1: { time, isHandPlaced: true } } };
+    const setRestDates = ({ dog }, restDates) =>
+      buildContext({ routineItems, schedule: { ...dog.plan.schedule, restDates } });
+    const arranged = acceptPreview(buildContext({ routineItems }), { scope, editsByDate });
 
-  const rearranged = acceptPreview(setRestDates(arranged, [MONDAY]), { scope: "week" });
+    const rearranged = acceptPreview(setRestDates(arranged, [MONDAY]), { scope: "week" });
 
-  expect(getTimesByTitle(setRestDates(rearranged, []), MONDAY).Recall).toBe("18:00");
+    expect(getTimesByTitle(setRestDates(rearranged, []), MONDAY).Recall).toBe(time);
+  },
+);
+
+test("an every-day time reaches a weekday that also has a 'this day only' edit", () => {
+  const everyDayEdits = { Settle_1: { time: "17:00", isHandPlaced: true } };
+  const context = acceptPreview(buildContext(), {
+    scope: "week",
+    date: TUESDAY,
+    editsByDate: { [MONDAY]: { ...RECALL_AT_SEVEN[MONDAY], ...everyDayEdits } },
+    everyDayEdits,
+    scopesByDate: { [MONDAY]: "date" },
+  });
+  expect(getTimesByTitle(context, NEXT_MONDAY)).toEqual({ Recall: "18:00", Settle: "17:00" });
 });
 
 test("a logged item stays put today and follows the new arrangement next week", () => {

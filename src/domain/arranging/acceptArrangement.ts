@@ -13,6 +13,8 @@ export type Arrangement = {
   date: LocalDate;
   /** The owner's changes. Each edited date is saved along with `date`. */
   editsByDate: Record<LocalDate, Placements>;
+  /** The edits that the owner chose for every day. They are in `editsByDate` too. */
+  everyDayEdits: Placements;
   /** The scope that was selected when the owner left an edited date. Other dates use `scope`. */
   scopesByDate: Record<LocalDate, ArrangementScope>;
 };
@@ -33,17 +35,16 @@ function createDatePlacements(items: DayItem[], storedPlacements: Placements): P
   return { ...Object.fromEntries(keptEntries), ...convertItemsToPlacements(items) };
 }
 
-function arePlacementsEqual(items: DayItem[], first: Placements, second: Placements): boolean {
-  return items.every(
-    ({ key }) =>
-      first[key]?.time === second[key]?.time && first[key]?.isHandPlaced === second[key]?.isHandPlaced,
+function arePlacementsEqual(keys: string[], first: Placements, second: Placements): boolean {
+  return keys.every(
+    (key) => first[key]?.time === second[key]?.time && first[key]?.isHandPlaced === second[key]?.isHandPlaced,
   );
 }
 
 /** Returns the dog's schedule with `arrangement` applied. Each saved date gets exactly its preview. */
 export function acceptArrangement(
   context: ArrangingContext,
-  { scope, date: previewedDate, editsByDate, scopesByDate }: Arrangement,
+  { scope, date: previewedDate, editsByDate, everyDayEdits, scopesByDate }: Arrangement,
   today: LocalDate,
 ): Schedule {
   const { schedule } = context.dog.plan;
@@ -66,14 +67,16 @@ export function acceptArrangement(
 
     // Arranging the week does not extend a "this day only" time, stored or not, to the following weeks.
     const weekdayEditsByScope = {
-      date: {},
+      date: everyDayEdits,
       week: edits,
       weekday: { ...edits, ...convertItemsToPlacements(items) },
     };
     const weekdayEdits = weekdayEditsByScope[editScope];
     const weekdayPlacements = convertItemsToPlacements(arrangeWeekday(context, date, weekdayEdits));
     placementsByWeekday[getWeekday(date)] = weekdayPlacements;
-    if (arePlacementsEqual(items.filter(isMovable), datePlacements, weekdayPlacements)) {
+    const absentKeys = Object.keys(datePlacements).filter((key) => !items.some((item) => item.key === key));
+    const movableKeys = items.filter(isMovable).map(({ key }) => key);
+    if (arePlacementsEqual([...movableKeys, ...absentKeys], datePlacements, weekdayPlacements)) {
       delete placementsByDate[date];
     }
   }

@@ -32,13 +32,15 @@ export function useArrangement(
   const [selectedDate, setSelectedDate] = useState(initialDate);
   const [scope, selectScope] = useState<ArrangementScope>("weekday");
   const [editsByDate, setEditsByDate] = useState<Arrangement["editsByDate"]>({});
+  const [everyDayEdits, setEveryDayEdits] = useState<Placements>({});
   const [scopesByDate, setScopesByDate] = useState<Arrangement["scopesByDate"]>({});
   const date = parseUpcomingDate(selectedDate, today);
 
   function selectDate(nextDate: LocalDate): void {
     setSelectedDate(nextDate);
+    if (scope === "week") return;
     if (date in editsByDate) setScopesByDate({ ...scopesByDate, [date]: scope });
-    if (scope !== "week") selectScope(scopesByDate[nextDate] ?? scope);
+    selectScope(scopesByDate[nextDate] ?? scope);
   }
 
   function listChosenDates({ isEveryDay }: TimeChoice): LocalDate[] {
@@ -51,7 +53,7 @@ export function useArrangement(
   }
 
   return {
-    arrangement: { scope, date, editsByDate, scopesByDate },
+    arrangement: { scope, date, editsByDate, everyDayEdits, scopesByDate },
     day: arrangeDate(context, date, editsByDate[date]),
     selectDate,
     selectScope,
@@ -59,10 +61,11 @@ export function useArrangement(
     findTimeConflict: (item, choice) =>
       findConflict(context, editsByDate, listChosenDates(choice), { ...item, time: choice.time }),
     setItemTime(item, choice) {
-      addEdits(listChosenDates(choice), { [item.key]: { time: choice.time, isHandPlaced: true } });
+      const edits = { [item.key]: { time: choice.time, isHandPlaced: true } };
+      addEdits(listChosenDates(choice), edits);
       if (!choice.isEveryDay) return;
       selectScope("week");
-      setScopesByDate({});
+      setEveryDayEdits({ ...everyDayEdits, ...edits });
     },
   };
 }
