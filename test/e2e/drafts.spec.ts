@@ -2,10 +2,11 @@ import type { Page } from "@playwright/test";
 import { routes } from "@/domain/routes";
 import { seedClientFamily } from "../../dev/seed/dogs";
 import { seedElement } from "../../dev/seed/plans";
-import { seedAssistantConsent, seedDraft, seedVisit } from "../../dev/seed/sessions";
+import { seedAssistantConsent, seedDraft, seedSession, seedVisit } from "../../dev/seed/sessions";
 import { FAULT_MARKERS } from "../../dev/standIns/assistant/faults";
 import { SAMPLE_TRANSCRIPT } from "../../dev/standIns/assistant/sessionAssistant";
 import { expect, getButton, getField, getVisibleText, setOnline, test } from "./fixtures";
+import { resumeAppAt, startClockAt } from "./todayPage";
 
 const WITH_MICROPHONE = { permissions: ["microphone"] };
 
@@ -166,4 +167,16 @@ test("discarding a draft returns to the notes", async ({ openApp }) => {
   await getButton(page, "Discard").click();
 
   await expect(getField(page, "Notes")).toHaveValue("Worked on the mat.");
+});
+
+test("offline since yesterday, Home lists today's booked session", async ({ openApp }) => {
+  const { trainer, dog } = await seedClientFamily();
+  const session = await seedSession(dog, 1, "09:00");
+  const page = await openApp(trainer, routes.trainerHome, startClockAt(Date.now()));
+  await expect(getVisibleText(page, "No sessions")).toBeVisible();
+
+  await setOnline(page, false);
+  await resumeAppAt(page, session.start);
+
+  await expect(page.getByTestId("todays-sessions")).toContainText("09:00–10:00");
 });

@@ -12,7 +12,7 @@ import { getLocalDate } from "@/domain/dates";
 import type { Dog } from "@/domain/records/dog";
 import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
-import { useTodaysSessions } from "../sessions/useSessionsBetween";
+import { useTodaysSessions } from "../sessions/useTodaysSessions";
 import { useUnbookedNotes, type UnbookedNote } from "../sessions/useUnbookedNotes";
 import { useClientSummary } from "../trainerHome/useClientSummaries";
 import { useRecentSessions } from "./useBriefing";

@@ -5,7 +5,7 @@ import { idSchema } from "@/domain/records/fields";
 import type { Draft, TrainingSession } from "@/domain/records/session";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { useOpenDrafts } from "../drafts/useOpenDrafts";
-import { useTodaysSessions } from "./useSessionsBetween";
+import { useTodaysSessions } from "./useTodaysSessions";
 
 type SessionResult = {
   session: TrainingSession | null;

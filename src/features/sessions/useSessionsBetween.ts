@@ -1,5 +1,4 @@
 import { useQuery, type QueryOptions, type QueryResult } from "@/data/useQuery";
-import { useToday } from "@/device/clock";
 import { addDays, getEpochMs, type LocalDate } from "@/domain/dates";
 import { querySessionsBetween } from "@/domain/queries/sessions";
 import type { TrainingSession } from "@/domain/records/session";
@@ -17,9 +16,4 @@ export function useSessionsBetween(
   const result = useQuery(querySessionsBetween(userId, startMs, endMs), options);
   // A named cache entry holds the previous range until the new one has loaded.
   return { ...result, data: result.data.filter(({ start }) => start >= startMs && start < endMs) };
-}
-
-export function useTodaysSessions(): QueryResult<TrainingSession[]> {
-  const today = useToday(useCurrentUser().profile.timezone);
-  return useSessionsBetween(today, today, { keepOffline: true, cacheName: "today" });
 }

@@ -1,6 +1,6 @@
 import { useLocalValue } from "@/data/useLocalValue";
 
-/** Identifies notes or a recording for a session that the server does not have yet. */
+/** Identifies notes or a recording that were started without a booked session and have no draft yet. */
 export type UnbookedNote = { sessionId: string; dogId: string; startedAt: number };
 
 type UnbookedNotes = {

@@ -13,7 +13,7 @@ import { useEvictLostDogs } from "../dogs/useEvictLostDogs";
 import { useMemberDogs } from "../dogs/useMemberDogs";
 import { MethodologySection } from "../methodology/MethodologySection";
 import { SessionRow } from "../sessions/SessionRow";
-import { useTodaysSessions } from "../sessions/useSessionsBetween";
+import { useTodaysSessions } from "../sessions/useTodaysSessions";
 import { MainScreen } from "../shell/MainScreen";
 import { ClientsSection } from "./ClientsSection";
 import { InboxCards } from "./InboxCards";
