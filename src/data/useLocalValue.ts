@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { localSlice } from "./localSlice";
 import type { AccountState } from "./store";
 
@@ -14,4 +14,15 @@ export function useLocalValue<Value>(name: string): [Value | undefined, (value: 
     [dispatch, name],
   );
   return [value, setValue];
+}
+
+/** The ids of the values that are stored under the name `namePrefix` + id. */
+export function useLocalValueIds(namePrefix: string): string[] {
+  return useSelector(
+    ({ local }: AccountState) =>
+      Object.keys(local.values)
+        .filter((name) => name.startsWith(namePrefix) && local.values[name] !== undefined)
+        .map((name) => name.slice(namePrefix.length)),
+    shallowEqual,
+  );
 }

@@ -9,10 +9,15 @@ import type { WithId } from "@/domain/records/fields";
 
 let storedWrites: Write[] = [];
 const listeners = new Set<() => void>();
+const pausedPaths = new Set<string>();
+
+function notifyListeners() {
+  listeners.forEach((listener) => listener());
+}
 
 function storeWrite(write: Write) {
   storedWrites.push(write);
-  listeners.forEach((listener) => listener());
+  notifyListeners();
 }
 
 export const fakeBackend = {
@@ -41,6 +46,16 @@ export const fakeBackend = {
     ).find((record) => record.id === id);
   },
 
+  /** The collection's listeners get no result until `resumeCollection`. */
+  pauseCollection({ path }: Collection<object>) {
+    pausedPaths.add(path);
+  },
+
+  resumeCollection({ path }: Collection<object>) {
+    pausedPaths.delete(path);
+    notifyListeners();
+  },
+
   async sendWrite(write: Write) {
     fakeBackend.sentWrites.push(write);
     storeWrite(write);
@@ -49,6 +64,7 @@ export const fakeBackend = {
 
   startListener(target: Target, _schema: unknown, observer: ListenerObserver) {
     function emitRecords() {
+      if (pausedPaths.has(target.path)) return;
       const writes = storedWrites.filter(
         ({ path, documentId }) => path === target.path && (target.documentId ?? documentId) === documentId,
       );
@@ -62,6 +78,7 @@ export const fakeBackend = {
   reset() {
     storedWrites = [];
     listeners.clear();
+    pausedPaths.clear();
     fakeBackend.userId = null;
     fakeBackend.sentWrites = [];
     fakeBackend.callServer.mockReset();

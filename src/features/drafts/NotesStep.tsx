@@ -46,13 +46,12 @@ export function NotesStep({ writeUp }: { writeUp: WriteUp }): ReactElement {
   const hasFailed = draft?.state === "failed";
 
   const { addUnbookedNote, removeUnbookedNote } = useUnbookedNotes();
-  const hasUnbookedContent =
-    !session && (notes.value !== "" || recorder.isActive || voiceNote.durationMs !== undefined);
+  const hasContent = notes.value !== "" || recorder.isActive || voiceNote.durationMs !== undefined;
   const updateUnbookedNotes = useEffectEvent(() => {
-    if (hasUnbookedContent) addUnbookedNote(sessionId, summary.id);
-    else if (notes.isLoaded) removeUnbookedNote(sessionId);
+    if (hasContent && !session) addUnbookedNote(sessionId, summary.id);
+    if (!hasContent && notes.isLoaded) removeUnbookedNote(sessionId);
   });
-  useEffect(() => updateUnbookedNotes(), [hasUnbookedContent, notes.isLoaded]);
+  useEffect(() => updateUnbookedNotes(), [hasContent, notes.isLoaded]);
 
   const footer = (
     <>

@@ -16,9 +16,10 @@ export function WriteUpScreen(): ReactElement {
   const { data: summary, status: summaryStatus } = useClientSummary(session?.dogId ?? dogId);
 
   const { removeUnbookedNote } = useUnbookedNotes();
+  const areNotesFinished = draft !== null || session?.status === "cancelled";
   useEffect(() => {
-    if (session) removeUnbookedNote(session.id);
-  }, [session, removeUnbookedNote]);
+    if (areNotesFinished) removeUnbookedNote(sessionId);
+  }, [areNotesFinished, sessionId, removeUnbookedNote]);
 
   if (summaryStatus !== "ready") return <SessionFallback title="Session notes" status={summaryStatus} />;
   if (session && (session.status === "cancelled" || !summary))

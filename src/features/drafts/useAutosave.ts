@@ -7,16 +7,22 @@ const SAVE_INTERVAL_MS = 1_500;
 export type Autosave<Value> = { value: Value; setValue: (value: Value) => void; flush: () => void };
 
 /**
- * An editable copy of `storedValue`. Changes are saved at most once per interval, and at once when the
- * component unmounts or the app leaves the foreground.
+ * An editable copy of `stored`. Changes are saved at most once per interval, and at once when the component
+ * unmounts or the app leaves the foreground. Another device's save replaces a copy that has no unsaved change.
  */
 export function useAutosave<Value>(
-  storedValue: Value,
-  save: (value: Value) => Promise<void>,
+  stored: { value: Value; updatedAt: number | undefined },
+  save: (value: Value, updatedAt: number) => Promise<void>,
 ): Autosave<Value> {
   const [editedValue, setEditedValue] = useState<Value | null>(null);
   const pendingSaveRef = useRef<(() => Promise<void>) | null>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const ownSaveTimesRef = useRef(new Set<number>());
+
+  useEffect(() => {
+    const isOtherSave = stored.updatedAt !== undefined && !ownSaveTimesRef.current.has(stored.updatedAt);
+    if (isOtherSave && !pendingSaveRef.current) setEditedValue(null);
+  }, [stored.updatedAt]);
 
   const flush = useCallback(() => {
     clearTimeout(timerRef.current);
@@ -35,8 +41,12 @@ export function useAutosave<Value>(
   function setValue(value: Value): void {
     setEditedValue(value);
     if (!pendingSaveRef.current) timerRef.current = setTimeout(flush, SAVE_INTERVAL_MS);
-    pendingSaveRef.current = () => save(value);
+    pendingSaveRef.current = () => {
+      const updatedAt = Date.now();
+      ownSaveTimesRef.current.add(updatedAt);
+      return save(value, updatedAt);
+    };
   }
 
-  return { value: editedValue ?? storedValue, setValue, flush };
+  return { value: editedValue ?? stored.value, setValue, flush };
 }

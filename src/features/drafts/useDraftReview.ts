@@ -30,20 +30,19 @@ export function useDraftReview(draft: Draft): DraftReview {
   const { data: edits, status } = useDocument(collection, sessionId, { keepOffline: true });
   const { assessments, assignmentChanges, recap } = edits?.requestId === requestId ? edits : draft;
 
-  function saveEdits(edited: DraftContent): Promise<void> {
+  function saveEdits(edited: DraftContent, updatedAt: number): Promise<void> {
     const fields = { ...edited, recap: edited.recap.slice(0, LIMITS.bodyLength) };
-    return saveRecord(
-      collection,
-      { ...fields, id: sessionId, requestId, updatedAt: Date.now() },
-      WRITE_DESCRIPTION,
-    );
+    return saveRecord(collection, { ...fields, id: sessionId, requestId, updatedAt }, WRITE_DESCRIPTION);
   }
 
   const {
     value: content,
     setValue,
     flush,
-  } = useAutosave({ assessments, assignmentChanges, recap }, saveEdits);
+  } = useAutosave(
+    { value: { assessments, assignmentChanges, recap }, updatedAt: edits?.updatedAt },
+    saveEdits,
+  );
 
   async function confirmDraft(): Promise<void> {
     const recapIssue = recapTextSchema.safeParse(content.recap).error?.issues[0];

@@ -4,14 +4,16 @@ import { Button } from "@/components/ui/Button";
 import { useRefusedWrites, useUnsentCount } from "@/data/syncState";
 import { formatCount } from "@/domain/text";
 import { signOutOfDevice } from "../account/signOutOfDevice";
+import { useHeldNoteSessionIds } from "../drafts/heldNotes";
 import { ConfirmSheet } from "../forms/ConfirmSheet";
 import { useAction } from "../forms/useAction";
+import { useUnbookedNotes } from "../sessions/useUnbookedNotes";
 import { useVoiceNoteCount } from "../voiceNotes/useVoiceNote";
 
-function getSignOutWarning(
-  unsavedCount: number,
-  voiceNoteCount: number,
-): { title: string; message: string } | null {
+function useSignOutWarning(): { title: string; message: string } | null {
+  const unsavedCount = useUnsentCount() + useRefusedWrites().length + useHeldNoteSessionIds().length;
+  const voiceNoteCount = useVoiceNoteCount();
+  const { unbookedNotes } = useUnbookedNotes();
   if (unsavedCount > 0) {
     return {
       title: `${formatCount(unsavedCount, "change hasn't", "changes haven't")} synced`,
@@ -19,17 +21,23 @@ function getSignOutWarning(
         "Signing out erases everything that is only on this device. To keep it, stay signed in until it has synced.",
     };
   }
-  if (voiceNoteCount === 0) return null;
+  if (voiceNoteCount > 0) {
+    return {
+      title: `${formatCount(voiceNoteCount, "voice note")} will be erased`,
+      message: "Voice notes are kept only on this device. Write up those sessions first if you need them.",
+    };
+  }
+  if (unbookedNotes.length === 0) return null;
   return {
-    title: `${formatCount(voiceNoteCount, "voice note")} will be erased`,
-    message: "Voice notes are kept only on this device. Write up those sessions first if you need them.",
+    title: "You have unfinished notes",
+    message:
+      "Notes from an unbooked visit can't be opened after you sign out. Write them up first, from the dog's briefing.",
   };
 }
 
 /** Asks first when signing out would erase anything that the server does not have. */
 export function SignOutButton(): ReactElement {
-  const unsavedCount = useUnsentCount() + useRefusedWrites().length;
-  const warning = getSignOutWarning(unsavedCount, useVoiceNoteCount());
+  const warning = useSignOutWarning();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useAction(signOutOfDevice);
   if (isConfirming && !warning) setIsConfirming(false);

@@ -12,6 +12,7 @@ import { combineStatuses } from "@/domain/loadStatus";
 import { routes } from "@/domain/routes";
 import { CurrentUserContext } from "../account/CurrentUserContext";
 import { FinishSignUpScreen } from "../auth/FinishSignUpScreen";
+import { HeldNotesSync } from "../drafts/HeldNotesSync";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { AccountEffects } from "./AccountEffects";
 import { AppStack } from "./AppStack";
@@ -54,6 +55,7 @@ function CurrentUserGate({ userId }: { userId: string }): ReactElement {
       <FormatterProvider clockFormat={currentUser.profile.clockFormat}>
         <AppStack />
         <AccountEffects />
+        <HeldNotesSync />
       </FormatterProvider>
     </CurrentUserContext>
   );

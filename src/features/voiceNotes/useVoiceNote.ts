@@ -1,7 +1,5 @@
 import { useCallback } from "react";
-import { useSelector } from "react-redux";
-import type { AccountState } from "@/data/store";
-import { useLocalValue } from "@/data/useLocalValue";
+import { useLocalValue, useLocalValueIds } from "@/data/useLocalValue";
 import { eraseRecording } from "@/device/recordingStore";
 
 const DURATION_KEY_PREFIX = "voiceNoteDurationMs:";
@@ -25,10 +23,5 @@ export function useVoiceNote(sessionId: string): VoiceNote {
 
 /** Counts the recordings that exist only on this device. */
 export function useVoiceNoteCount(): number {
-  return useSelector(
-    ({ local }: AccountState) =>
-      Object.entries(local.values).filter(
-        ([name, value]) => name.startsWith(DURATION_KEY_PREFIX) && value !== undefined,
-      ).length,
-  );
+  return useLocalValueIds(DURATION_KEY_PREFIX).length;
 }
