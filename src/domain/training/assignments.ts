@@ -30,12 +30,12 @@ function areStepsEqual(first: string[], second: string[]): boolean {
   return first.length === second.length && first.every((step, index) => step === second[index]);
 }
 
-function clampStepIndex(stepIndex: number, steps: string[]): number {
+export function clampStepIndex(stepIndex: number, steps: string[]): number {
   return Math.max(0, Math.min(stepIndex, steps.length - 1));
 }
 
 /** The index in `steps` of the step that was at `stepIndex` in `previousSteps`, or the nearest valid index. */
-export function remapStepIndex(stepIndex: number, previousSteps: string[], steps: string[]): number {
+function remapStepIndex(stepIndex: number, previousSteps: string[], steps: string[]): number {
   const step = previousSteps[stepIndex];
   const hasMoved = step !== undefined && steps[stepIndex] !== step && steps.includes(step);
   return hasMoved ? steps.indexOf(step) : clampStepIndex(stepIndex, steps);

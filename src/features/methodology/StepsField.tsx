@@ -3,27 +3,18 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { FieldFrame, type InputProps } from "@/components/ui/FieldFrame";
 import { Text } from "@/components/ui/Text";
-import { createId } from "@/data/ids";
 import { LIMITS } from "@/domain/limits";
 import { splitSteps } from "@/domain/methodology/splitSteps";
 import { spacing } from "@/theme/dimensions";
 import { SortableList } from "../sortable/SortableList";
 import type { SortableRow } from "../sortable/sortableProps";
+import { createDraft, createDrafts, listFilledSteps, type StepDraft } from "./stepDrafts";
 import { StepInput } from "./StepInput";
 
-type StepDraft = { id: string; text: string };
-
-function createDraft(text: string): StepDraft {
-  return { id: createId(), text };
-}
-
-function createDrafts(steps: string[]): StepDraft[] {
-  return (steps.length === 0 ? [""] : steps).map(createDraft);
-}
-
-function listFilledSteps(drafts: StepDraft[]): string[] {
-  return drafts.map(({ text }) => text).filter((text) => text.trim() !== "");
-}
+type StepsFieldProps = InputProps<string[]> & {
+  /** Reports each edit with row ids and blank rows, which `value` lacks. */
+  onChangeDrafts?: (previousDrafts: StepDraft[], drafts: StepDraft[]) => void;
+};
 
 /** Edits an ordered list of steps. A blank row stays on screen and is omitted from `value`. */
 export function StepsField({
@@ -32,7 +23,8 @@ export function StepsField({
   error,
   value,
   onChange,
-}: InputProps<string[]>): ReactElement {
+  onChangeDrafts,
+}: StepsFieldProps): ReactElement {
   const [drafts, setDrafts] = useState(() => createDrafts(value));
   const [previousValue, setPreviousValue] = useState(value);
   const [autoFocusId, setAutoFocusId] = useState<string>();
@@ -44,6 +36,7 @@ export function StepsField({
 
   function changeDrafts(nextDrafts: StepDraft[]): void {
     setDrafts(nextDrafts);
+    onChangeDrafts?.(drafts, nextDrafts);
     onChange(listFilledSteps(nextDrafts));
   }
 

@@ -126,7 +126,13 @@ function AssignForm({ dog }: { dog: Dog }): ReactElement {
         onToggle={toggleElement}
       />
       {isScheduling && (
-        <Sheet title="Set the schedule" onClose={() => setIsScheduling(false)} footer={sheetFooter}>
+        <Sheet
+          title="Set the schedule"
+          onClose={() => {
+            if (!form.isSubmitting) setIsScheduling(false);
+          }}
+          footer={sheetFooter}
+        >
           <ShortPlanNote
             exerciseCount={countRunningExercises(assignments.data, today) + addedExercises.length}
           />

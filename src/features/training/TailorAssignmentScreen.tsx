@@ -1,24 +1,36 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import { goBack } from "@/components/navigation";
 import { Heading } from "@/components/ui/Text";
 import { callServer } from "@/data/callServer";
 import { updateAssignmentCallable } from "@/domain/callables/training";
+import { selectChanges } from "@/domain/coaching/assignmentDifferences";
 import type { Dog } from "@/domain/records/dog";
 import type { Assignment } from "@/domain/records/plan";
 import { routes } from "@/domain/routes";
 import { DogRoute } from "../dogs/DogRoute";
 import { AssignmentRoute } from "../exercise/AssignmentRoute";
 import { FormScreen } from "../forms/FormContainers";
-import { TailoringFields, useTailoringForm } from "./tailoringForm";
+import { createTailoringValues, TailoringFields, useTailoringForm } from "./tailoringForm";
 
 const TITLE = "Tailor";
 
 function TailorForm({ dog, assignment }: { dog: Dog; assignment: Assignment }): ReactElement {
   const backHref = routes.dogTraining(dog.id);
-  const form = useTailoringForm(assignment, async (changes) => {
+  const baseAssignmentRef = useRef(assignment);
+  const form = useTailoringForm(assignment, async (values) => {
+    const changes = selectChanges(baseAssignmentRef.current, values);
     await callServer(updateAssignmentCallable, { dogId: dog.id, assignmentId: assignment.id, changes });
     goBack(backHref);
   });
+
+  // The form can open on a cached assignment that the server has since changed.
+  const refreshUntouchedForm = useEffectEvent(() => {
+    if (form.formState.isDirty) return;
+    baseAssignmentRef.current = assignment;
+    form.reset(createTailoringValues(assignment));
+  });
+  useEffect(() => refreshUntouchedForm(), [assignment.updatedAt]);
+
   return (
     <FormScreen title={`Tailor for ${dog.name}`} backHref={backHref} form={form} submitLabel="Save changes">
       <Heading variant="title">{assignment.title}</Heading>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { DateField } from "@/components/ui/DateField";
@@ -10,9 +10,10 @@ import {
   type Assignment,
   type AssignmentChanges,
 } from "@/domain/records/plan";
-import { END_BEFORE_START_MESSAGE, remapStepIndex } from "@/domain/training/assignments";
+import { clampStepIndex, END_BEFORE_START_MESSAGE } from "@/domain/training/assignments";
 import { Field } from "../forms/Field";
 import { useAppForm, type AppForm } from "../forms/useAppForm";
+import { isFilled, listFilledSteps, type StepDraft } from "../methodology/stepDrafts";
 import { StepsField } from "../methodology/StepsField";
 import { AssignmentScheduleFields } from "./AssignmentScheduleFields";
 
@@ -20,7 +21,12 @@ const tailoringSchema = assignmentSchema
   .pick({ steps: true, note: true, currentStepIndex: true, endDate: true })
   .extend({ schedule: assignmentScheduleSchema });
 
-type TailoringForm = AppForm<z.infer<typeof tailoringSchema>>;
+type TailoringValues = z.infer<typeof tailoringSchema>;
+type TailoringForm = AppForm<TailoringValues>;
+
+export function createTailoringValues(assignment: Assignment): TailoringValues {
+  return tailoringSchema.parse({ ...assignment, schedule: assignment });
+}
 
 export function useTailoringForm(
   assignment: Assignment,
@@ -31,7 +37,7 @@ export function useTailoringForm(
       path: ["endDate"],
       error: END_BEFORE_START_MESSAGE,
     }),
-    defaultValues: tailoringSchema.parse({ ...assignment, schedule: assignment }),
+    defaultValues: createTailoringValues(assignment),
     onSubmit: ({ schedule, ...tailoring }) => onSubmit({ ...schedule, ...tailoring }),
   });
 }
@@ -41,10 +47,16 @@ type TailoringFieldsProps = { form: TailoringForm; kind: Assignment["kind"] };
 export function TailoringFields({ form, kind }: TailoringFieldsProps): ReactElement {
   const steps = useWatch({ control: form.control, name: "steps" });
   const isExercise = kind === "exercise";
+  // A blank row has no index in `steps`, so the current step is held by its row id while it is being retyped.
+  const blankCurrentIdRef = useRef<string>(undefined);
 
-  function changeSteps(nextSteps: string[]): void {
-    form.setValue("currentStepIndex", remapStepIndex(form.getValues("currentStepIndex"), steps, nextSteps));
-    form.setValue("steps", nextSteps, { shouldDirty: true, shouldValidate: true });
+  function trackCurrentStep(previousDrafts: StepDraft[], drafts: StepDraft[]): void {
+    const previousIndex = form.getValues("currentStepIndex");
+    const currentId = blankCurrentIdRef.current ?? previousDrafts.filter(isFilled)[previousIndex]?.id;
+    blankCurrentIdRef.current = drafts.find((draft) => draft.id === currentId && !isFilled(draft))?.id;
+    const rowIndex = drafts.findIndex(({ id }) => id === currentId);
+    const index = rowIndex === -1 ? previousIndex : drafts.slice(0, rowIndex).filter(isFilled).length;
+    form.setValue("currentStepIndex", clampStepIndex(index, listFilledSteps(drafts)));
   }
 
   return (
@@ -60,7 +72,10 @@ export function TailoringFields({ form, kind }: TailoringFieldsProps): ReactElem
               values={steps.map((_, index) => index)}
               formatValue={(index) => `Step ${index + 1} of ${steps.length}`}
               value={value}
-              onChange={onChange}
+              onChange={(index) => {
+                blankCurrentIdRef.current = undefined;
+                onChange(index);
+              }}
             />
           )}
         </Field>
@@ -71,7 +86,7 @@ export function TailoringFields({ form, kind }: TailoringFieldsProps): ReactElem
             label="Steps"
             hint="Changes here are for this dog only."
             {...input}
-            onChange={changeSteps}
+            onChangeDrafts={trackCurrentStep}
           />
         )}
       </Field>
