@@ -28,7 +28,11 @@ export function seedDraft(
   session: TrainingSession,
   overrides: Partial<Draft> = {},
 ): Promise<Draft> {
-  const draft = buildEmptyDraft(session, { state: "ready", requestId: randomUUID(), updatedAt: Date.now() });
+  const draft = buildEmptyDraft(session, null, {
+    state: "ready",
+    requestId: randomUUID(),
+    updatedAt: Date.now(),
+  });
   return seedRecord(collections.drafts(getCoachId(dog)), { ...draft, ...overrides });
 }
 

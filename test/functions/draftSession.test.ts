@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { afterEach, expect, test, vi } from "vitest";
-import { draftSessionCallable, startManualDraftCallable } from "@/domain/callables/drafts";
+import {
+  discardDraftCallable,
+  draftSessionCallable,
+  startManualDraftCallable,
+} from "@/domain/callables/drafts";
 import { collections } from "@/domain/collections";
 import { MINUTE_MS } from "@/domain/dates";
 import { createEmulatorServices } from "../../dev/functions/services";
@@ -201,4 +205,16 @@ test("a recording of the maximum size is accepted", async () => {
   await callAs(visit.trainer, draftSessionCallable, buildInput(visit, { audio }));
 
   expect(await readOutcome(visit)).toMatchObject({ state: "ready" });
+});
+
+test("writing by hand after a discarded draft keeps the transcript", async () => {
+  const visit = await seedConsentedVisit();
+  const ids = { sessionId: visit.session.id, requestId: randomUUID() };
+  const audio = { base64: btoa("audio"), mimeType: "audio/mp4" };
+  await runWithAssistant(visit, { transcribe: async () => "Spoken notes." }, { input: { ...ids, audio } });
+  await callAs(visit.trainer, discardDraftCallable, ids);
+
+  await callAs(visit.trainer, startManualDraftCallable, { ...ids, requestId: randomUUID() });
+
+  expect(await readOutcome(visit)).toMatchObject({ state: "ready", recap: "", transcript: "Spoken notes." });
 });

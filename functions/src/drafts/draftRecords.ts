@@ -15,8 +15,10 @@ export async function readSessionDraft(
   return { session, draft };
 }
 
+/** Keeps the transcript of `previousDraft`, which is all that remains of a voice note after Confirm. */
 export function buildEmptyDraft(
   session: TrainingSession,
+  previousDraft: Draft | null,
   fields: Pick<Draft, "state" | "requestId" | "updatedAt">,
 ): Draft {
   return {
@@ -26,7 +28,7 @@ export function buildEmptyDraft(
     assessments: [],
     assignmentChanges: [],
     recap: "",
-    transcript: null,
+    transcript: previousDraft?.transcript ?? null,
   };
 }
 

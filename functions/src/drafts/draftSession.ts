@@ -24,7 +24,11 @@ function startDraftJob(caller: SessionCaller, requestId: string, nowMs: number):
     assertAssistantAllowed(caller, nowMs);
     const deadlineAt = nowMs + DRAFT_FUNCTION_TIMEOUT_SECONDS * 1_000;
     const job = { id: randomUUID(), trainerId, sessionId: session.id, requestId, deadlineAt };
-    const generatingDraft = buildEmptyDraft(session, { state: "generating", requestId, updatedAt: nowMs });
+    const generatingDraft = buildEmptyDraft(session, draft, {
+      state: "generating",
+      requestId,
+      updatedAt: nowMs,
+    });
     setRecord(transaction, collections.drafts(trainerId), generatingDraft);
     setRecord(transaction, draftJobs, job);
     return job;

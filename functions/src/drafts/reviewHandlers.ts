@@ -14,7 +14,11 @@ export const startManualDraft = defineHandler(
       const { session, draft } = await readSessionDraft(transaction, caller);
       assertPlanned(session);
       if (draft?.state === "ready") return null;
-      const emptyDraft = buildEmptyDraft(session, { state: "ready", requestId, updatedAt: caller.nowMs });
+      const emptyDraft = buildEmptyDraft(session, draft, {
+        state: "ready",
+        requestId,
+        updatedAt: caller.nowMs,
+      });
       setRecord(transaction, collections.drafts(caller.userId), emptyDraft);
       return null;
     }),
