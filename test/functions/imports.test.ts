@@ -111,6 +111,16 @@ describe("finishImport", () => {
     expect(await listElements(user)).toMatchObject([{ title: "Down", sourceImportId: importId }]);
   });
 
+  test("a second review does not duplicate a proposal that was saved", async () => {
+    const user = await seedAssistantUser();
+    for (const proposalIds of [["0"], ["0", "1"]]) {
+      const { importId } = await importHandout(user);
+      const accepted = proposalIds.map((proposalId) => ({ proposalId, editedContent: null }));
+      await callAs(user, finishImportCallable, { importId, accepted });
+    }
+    expect((await listElements(user)).map(({ title }) => title)).toEqual(["Sit", "Down"]);
+  });
+
   test("a finished file can be reviewed again at no credit", async () => {
     const user = await seedAssistantUser();
     const { importId } = await importHandout(user);

@@ -21,7 +21,7 @@ export const parseImportCallable = defineCallable({
   dedicated: { timeoutSeconds: 180, memory: "2GiB", concurrency: 2 },
 });
 
-/** Saves the accepted proposals as elements and ends the review. A repeated call saves nothing. */
+/** Saves the accepted proposals as elements and ends the review. An unedited proposal that is already an element is skipped. */
 export const finishImportCallable = defineCallable({
   name: "finishImport",
   input: z.object({
@@ -30,7 +30,7 @@ export const finishImportCallable = defineCallable({
       .array(z.object({ proposalId: idSchema, editedContent: elementContentSchema.nullable() }))
       .max(LIMITS.handoutProposalCount),
   }),
-  output: z.null(),
+  output: z.object({ addedCount: countSchema }),
 });
 
 /** Adds the starter elements that the caller lacks and leaves the others unchanged. */

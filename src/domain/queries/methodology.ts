@@ -20,6 +20,10 @@ export function queryLinkSources(userId: string, relation: string, targetId: str
   };
 }
 
+export function queryImportedElements(userId: string, importId: string): QueryOf<MethodElement> {
+  return { collection: collections.elements(userId), where: [["sourceImportId", "==", importId]] };
+}
+
 export function queryImportsInReview(userId: string): QueryOf<HandoutImport> {
   return { collection: collections.imports(userId), where: [["state", "==", "review"]] };
 }

@@ -11,6 +11,12 @@ import { useAction } from "../forms/useAction";
 import { useMethodologyHref } from "../methodology/methodologyRoutes";
 import type { Review } from "./useReview";
 
+function describeResult(acceptedCount: number, addedCount: number): string {
+  if (acceptedCount === 0) return "Review finished. Nothing was saved.";
+  if (addedCount === acceptedCount) return `Added ${addedCount} to your methodology.`;
+  return `Added ${addedCount}. Your methodology already had ${acceptedCount - addedCount}, which we left unchanged.`;
+}
+
 export function ReviewFooter({ review: { handoutImport, items } }: { review: Review }): ReactElement {
   const backHref = useMethodologyHref();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -22,12 +28,8 @@ export function ReviewFooter({ review: { handoutImport, items } }: { review: Rev
   const finishLabel = hasAccepted ? `Save ${accepted.length} to your methodology` : "Finish without saving";
 
   async function finishReview(): Promise<void> {
-    await callServer(finishImportCallable, { importId: handoutImport.id, accepted });
-    showToast({
-      message: hasAccepted
-        ? `Added ${accepted.length} to your methodology.`
-        : "Review finished. Nothing was saved.",
-    });
+    const { addedCount } = await callServer(finishImportCallable, { importId: handoutImport.id, accepted });
+    showToast({ message: describeResult(accepted.length, addedCount) });
     goBack(backHref);
   }
   const finishing = useAction(finishReview);
