@@ -47,6 +47,14 @@ test("a level can fall, and its history is kept", async () => {
   expect(await getSkill()).toMatchObject({ level: 1, history: [{ level: 2 }, { level: 1 }] });
 });
 
+test("setting the same level again copies a renamed skill's title", async () => {
+  const { trainer, setLevel, getSkill } = await seedMilestones();
+  await setLevel(2);
+  await seedElement(trainer.id, { id: "sit", type: "skill", title: "Sit and wait" });
+  await setLevel(2);
+  expect((await getSkill()).title).toBe("Sit and wait");
+});
+
 test("a repeated call adds one history entry", async () => {
   const { setLevel, getSkill } = await seedMilestones();
   await setLevel(2);

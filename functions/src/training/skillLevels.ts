@@ -2,7 +2,7 @@ import { removeSkillLevelCallable, setSkillLevelCallable } from "@/domain/callab
 import { collections } from "@/domain/collections";
 import { AppError } from "@/domain/errors";
 import { listTrackedSkills } from "@/domain/progress/skillLevels";
-import { deleteRecord, findRecord } from "../core/database";
+import { deleteRecord, findRecord, updateRecord } from "../core/database";
 import { requireDogCoach } from "../core/guards";
 import { defineHandler } from "../core/handler";
 import { runCoachTransaction } from "./coachTransaction";
@@ -26,9 +26,8 @@ export const setSkillLevel = defineHandler(
 
       const latestEntry = skill?.history.at(-1);
       const isRepeatedCall = latestEntry?.level === level && latestEntry.comment === comment;
-      if (!isRepeatedCall) {
-        writeSkillProgress(transaction, progress, [{ skillId, title, level, comment }], caller.nowMs);
-      }
+      if (isRepeatedCall) updateRecord(transaction, collections.skillLevels(dogId), skillId, { title });
+      else writeSkillProgress(transaction, progress, [{ skillId, title, level, comment }], caller.nowMs);
       return null;
     }),
 );
