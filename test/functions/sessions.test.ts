@@ -158,6 +158,31 @@ describe("flags", () => {
     expect(await listSummaryIds(dog, "flags")).toEqual([]);
   });
 
+  async function seedEditedLog(dog: Dog, log, changes) {
+    const fields = { id: randomUUID(), loggedAt: log.loggedAt + 1, seenLogIds: [log.id], ...changes };
+    const editedLog = await seedRecord(collections.logs(dog.id), { ...log, ...fields });
+    await updateLogFlag(dog.id, editedLog, Date.now());
+    return editedLog;
+  }
+
+  test("a corrected note replaces its flag", async () => {
+    const { dog, log } = await seedFlaggedLog();
+    const editedLog = await seedEditedLog(dog, log, { note: "Left a third." });
+    expect(await listSummaryIds(dog, "flags")).toEqual([editedLog.id]);
+  });
+
+  test("switching a log's flag off clears it", async () => {
+    const { dog, log } = await seedFlaggedLog();
+    await seedEditedLog(dog, log, { isFlagged: false });
+    expect(await listSummaryIds(dog, "flags")).toEqual([]);
+  });
+
+  test("editing only a flagged log's duration sends no second notice", async () => {
+    const { trainer, dog, log } = await seedFlaggedLog();
+    await seedEditedLog(dog, log, { durationMin: 10 });
+    expect(await listNoticeTitles(trainer)).toHaveLength(1);
+  });
+
   test("a repeated event does not raise a flag that was marked as seen", async () => {
     const { trainer, dog, log } = await seedFlaggedLog();
 

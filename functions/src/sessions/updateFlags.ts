@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
+import { listCurrentNoteLogs } from "@/domain/coaching/homeNotes";
 import { collections } from "@/domain/collections";
-import { listActiveLogs } from "@/domain/day/foldLogs";
 import { queryTaskLogs } from "@/domain/queries/day";
 import type { Summary } from "@/domain/records/progress";
 import { getSeenFlags, MAX_FLAG_COUNT } from "@/domain/records/seenFlag";
@@ -15,10 +15,14 @@ type FlaggedRecord = Pick<QuickEntry, "id" | "authorId" | "authorName" | "note" 
   taskId: string | null;
 };
 
-async function isUndone(transaction: Transaction, dogId: string, record: FlaggedRecord): Promise<boolean> {
+async function isUndoneOrReplaced(
+  transaction: Transaction,
+  dogId: string,
+  record: FlaggedRecord,
+): Promise<boolean> {
   if (record.taskId === null) return false;
   const logs = await listRecords(queryTaskLogs(dogId, record.taskId), transaction);
-  return !listActiveLogs(logs).some((log) => log.id === record.id);
+  return !listCurrentNoteLogs(logs).some((log) => log.id === record.id);
 }
 
 /**
@@ -30,7 +34,7 @@ function recomputeFlag(dogId: string, record: FlaggedRecord): Promise<Summary | 
     const summary = await findRecord(collections.summaries, dogId, transaction);
     if (!summary?.trainerId || summary.archived) return null;
     const seenFlag = await findRecord(getSeenFlags(dogId), record.id, transaction);
-    const isRaised = !seenFlag && !(await isUndone(transaction, dogId, record));
+    const isRaised = !seenFlag && !(await isUndoneOrReplaced(transaction, dogId, record));
     const flags = summary.flags
       .filter((flag) => flag.id !== record.id)
       .concat(isRaised ? [{ id: record.id, createdAt: record.createdAt }] : [])
@@ -63,9 +67,11 @@ async function updateFlag(dogId: string, record: FlaggedRecord, nowMs: number): 
 }
 
 export async function updateLogFlag(dogId: string, createdLog: Log, nowMs: number): Promise<void> {
-  const { undoesLogId } = createdLog;
-  const log = undoesLogId === null ? createdLog : await findRecord(collections.logs(dogId), undoesLogId);
-  if (log?.isFlagged) await updateFlag(dogId, { ...log, createdAt: log.loggedAt }, nowMs);
+  // An edit or an undo can clear or restore the flag of an earlier log. A task's first log costs no query.
+  const isFirstLog = createdLog.seenLogIds.length === 0 && createdLog.undoesLogId === null;
+  const logs = isFirstLog ? [createdLog] : await listRecords(queryTaskLogs(dogId, createdLog.taskId));
+  for (const log of logs.filter(({ isFlagged }) => isFlagged))
+    await updateFlag(dogId, { ...log, createdAt: log.loggedAt }, nowMs);
 }
 
 export async function updateQuickEntryFlag(dogId: string, entry: QuickEntry, nowMs: number): Promise<void> {

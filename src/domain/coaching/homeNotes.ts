@@ -14,11 +14,26 @@ function sortNewestFirst(notes: HomeNote[]): HomeNote[] {
   return notes.sort((first, second) => getCreatedAt(second) - getCreatedAt(first));
 }
 
+/**
+ * Editing a log adds another, so each author has one note per task: their latest. It is represented by the first
+ * log that had its text and flag, so that editing another field does not raise a seen flag again.
+ */
+export function listCurrentNoteLogs(logs: Log[]): Log[] {
+  const logsByAuthorAndTask = new Map<string, Log>();
+  for (const log of listActiveLogs(logs)) {
+    const key = `${log.authorId}/${log.taskId}`;
+    const previous = logsByAuthorAndTask.get(key);
+    if (previous?.note !== log.note || previous.isFlagged !== log.isFlagged)
+      logsByAuthorAndTask.set(key, log);
+  }
+  return [...logsByAuthorAndTask.values()];
+}
+
 export function groupHomeNotes(logs: Log[], entries: QuickEntry[]): HomeNotes {
-  const activeLogs = listActiveLogs(logs);
+  const noteLogs = listCurrentNoteLogs(logs);
   return {
-    flagged: sortNewestFirst([...activeLogs, ...entries].filter((note) => note.isFlagged)),
+    flagged: sortNewestFirst([...noteLogs, ...entries].filter((note) => note.isFlagged)),
     quickEntries: sortNewestFirst(entries.filter((entry) => !entry.isFlagged)),
-    logNotes: sortNewestFirst(activeLogs.filter((log) => !log.isFlagged && log.note !== "")),
+    logNotes: sortNewestFirst(noteLogs.filter((log) => !log.isFlagged && log.note !== "")),
   };
 }

@@ -13,8 +13,10 @@ export function createLogFormValues({ doneAt, ...fields }: LogInput, timezone: s
 }
 
 /** What a new log takes over from its author's earlier one. The time of a skip is not when the task was done. */
-export function getReusableInput(log: Log): Partial<LogInput> {
+export function getReusableInput(log: Log, newInput?: Partial<LogInput>): Partial<LogInput> {
   const { status, note, isFlagged } = log;
+  // The trainer sees only the latest note, so new input adds to the earlier note and keeps its flag.
+  if (newInput) return { ...newInput, isFlagged, note: [note, newInput.note].filter(Boolean).join(" ") };
   return status === "skipped" ? { status, note, isFlagged } : logInputSchema.parse(log);
 }
 

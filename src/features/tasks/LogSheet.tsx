@@ -24,7 +24,7 @@ type LogSheetProps = {
   dog: Dog;
   /** The live task, so that a log that arrives while the sheet is open is shown before saving. */
   task: DayTask;
-  /** Fills in the form. Without it, the form starts from the user's own latest log of the task. */
+  /** Fills in the form, which otherwise starts from the user's own latest log of the task. */
   initialInput?: Partial<LogInput>;
   onClose: () => void;
   /** Runs in place of `onClose` after saving. */
@@ -61,10 +61,12 @@ export function LogSheet({
   const { effectiveLog } = task;
   const ownLog = task.activeLogs.findLast((log) => log.authorId === userId);
   const defaultInput = createDefaultInput(task, plan, getDefaultDoneAt(task, nowMs, timezone));
-  const ownInput = ownLog && getReusableInput(ownLog);
   const form = useAppForm({
     schema: createLogFormSchema({ taskDate: task.date, timezone, nowMs }),
-    defaultValues: createLogFormValues({ ...defaultInput, ...(initialInput ?? ownInput) }, timezone),
+    defaultValues: createLogFormValues(
+      { ...defaultInput, ...(ownLog ? getReusableInput(ownLog, initialInput) : initialInput) },
+      timezone,
+    ),
     async onSubmit(input) {
       await saveLog(task, input);
       onSaved();
