@@ -19,8 +19,8 @@ import { useAssignmentTask } from "./useAssignmentTask";
 
 function MemberExercise({ dog, assignment }: ExerciseProps): ReactElement {
   const today = useToday(dog.timezone);
-  const task = useAssignmentTask(dog, assignment.id);
   const [isLogging, setIsLogging] = useState(false);
+  const task = useAssignmentTask(dog, assignment.id, { isLogging });
   const canLog = task !== null && task.date <= today;
   const canPractice = assignment.kind === "exercise" && assignment.active;
   // Practice happens now, so it never logs another day's task or a repeat that is already done.

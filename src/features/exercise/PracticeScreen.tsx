@@ -26,10 +26,10 @@ type Stage = "practicing" | "loggingTask" | "loggingExtraPractice" | "saved";
 function Practice({ dog, assignment }: ExerciseProps): ReactElement {
   // A browser can refuse the wake lock, and releasing it would then reject.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const task = useAssignmentTask(dog, assignment.id);
   const stopwatch = useStopwatch();
   const [tries, setTries] = useState<boolean[]>([]);
   const [stage, setStage] = useState<Stage>("practicing");
+  const task = useAssignmentTask(dog, assignment.id, { isLogging: stage !== "practicing" });
   const { steps, currentStepIndex } = assignment;
   const currentStep = steps[currentStepIndex];
   const hasTriesLeft = tries.length < TRY_COUNT;

@@ -50,8 +50,10 @@ function buildPastDay(date: LocalDate, sources: DaySources, storedTasks: QueryRe
   const plannedDay = buildPlannedDay(date, sources);
   if (date < getLocalDate(dog.createdAt, dog.timezone) && storedTasks.data.length === 0)
     return { ...plannedDay, tasks: [] };
-  if ([storedTasks, logs, summary].some(({ status }) => status === "loading"))
-    return { ...plannedDay, tasks: [], status: "loading" };
+  if ([storedTasks, logs, summary].some(({ status }) => status === "loading")) {
+    // At midnight the day's logs are already loaded, and an open screen must not lose its task.
+    return { ...plannedDay, tasks: plannedDay.hasSyncedLogs ? plannedDay.tasks : [], status: "loading" };
+  }
   if (storedTasks.status === "failed" || !summary.data || date > summary.data.generatedThrough)
     return plannedDay;
   return {

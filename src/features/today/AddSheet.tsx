@@ -17,7 +17,9 @@ type AddSheetProps = { dog: Dog; date: LocalDate; today: LocalDate; onClose: () 
 /** Offers plan items to the owner, and quick entries to everyone unless `date` is in the future. */
 export function AddSheet({ dog, date, today, onClose }: AddSheetProps): ReactElement {
   const isOwner = useCurrentUser().userId === dog.ownerId;
-  const form = useQuickEntryForm({ dog, date, onSaved: onClose });
+  // An open entry keeps its date across midnight.
+  const [entryDate] = useState(date);
+  const form = useQuickEntryForm({ dog, date: entryDate, onSaved: onClose });
   const [entryKind, setEntryKind] = useState<QuickEntryKind | null>(null);
   const isMenuShown = entryKind === null;
   // A plan change does not affect past days.
