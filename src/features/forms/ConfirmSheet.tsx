@@ -30,6 +30,11 @@ export function ConfirmSheet({
     await onConfirm();
     onClose();
   });
+
+  function closeUnlessRunning(): void {
+    if (!confirmation.isRunning) onClose();
+  }
+
   const footer = (
     <>
       <ErrorBanner message={confirmation.error} />
@@ -39,11 +44,11 @@ export function ConfirmSheet({
         isBusy={confirmation.isRunning}
         onPress={confirmation.run}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      <Button label={cancelLabel} variant="secondary" isDisabled={confirmation.isRunning} onPress={onClose} />
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet title={title} onClose={closeUnlessRunning} footer={footer}>
       <Text color="soft">{message}</Text>
       {children}
     </Sheet>

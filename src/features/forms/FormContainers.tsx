@@ -5,6 +5,7 @@ import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { Sheet, type SheetProps } from "@/components/ui/Sheet";
 import { DiscardGuard } from "./DiscardGuard";
 import type { FormStatus } from "./useAppForm";
+import { useBlockSystemBack } from "./useBlockSystemBack";
 
 type SubmitProps = { form: FormStatus; submitLabel: string };
 
@@ -30,8 +31,14 @@ export function FormScreen({
   children,
   ...screenProps
 }: ScreenProps & SubmitProps): ReactElement {
+  // Leaving during a save would hide its failure, or let its success close another screen.
+  useBlockSystemBack(form.isSubmitting);
   return (
-    <Screen {...screenProps} footer={<SubmitFooter form={form} submitLabel={submitLabel} footer={footer} />}>
+    <Screen
+      {...screenProps}
+      isBackDisabled={form.isSubmitting}
+      footer={<SubmitFooter form={form} submitLabel={submitLabel} footer={footer} />}
+    >
       {children}
       <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
@@ -55,6 +62,12 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (form.hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else if (!form.isSubmitting) onClose();
+  }
+
   const submitFooter = !isSubmitHidden && (
     <SubmitFooter form={form} submitLabel={submitLabel} footer={footer} />
   );
@@ -66,11 +79,7 @@ export function FormSheet({
     </>
   );
   return (
-    <Sheet
-      title={title}
-      onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={isConfirmingDiscard ? discardFooter : submitFooter}
-    >
+    <Sheet title={title} onClose={requestClose} footer={isConfirmingDiscard ? discardFooter : submitFooter}>
       {children}
     </Sheet>
   );
