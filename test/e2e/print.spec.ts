@@ -6,7 +6,7 @@ import { getDogDate } from "../../dev/seed/dogs";
 import { seedInvitedClient } from "../../dev/seed/invites";
 import { seedAssignment, seedElement, seedRoutineItem } from "../../dev/seed/plans";
 import { setPlanTier } from "../../functions/src/accounts/setPlanTier";
-import { expect, getButton, test } from "./fixtures";
+import { expect, getButton, getVisibleText, setOnline, test } from "./fixtures";
 
 type PrintWindow = Window & { printedHtml?: string };
 
@@ -56,4 +56,14 @@ test("the PDF carries the pending invite, also after Pro lapses", async ({ openA
   const text = await printToPdfText(page);
 
   expect(text.replaceAll(" ", "")).toContain(routes.invite(invite.token));
+});
+
+test("the plan of a dog on paper prints offline", async ({ openApp }) => {
+  const { trainer, dog } = await seedInvitedClient();
+  await seedRoutineItem(dog);
+  const page = await openApp(trainer, routes.dogTraining(dog.id), { preparePage: recordPrintCalls });
+  await expect(getVisibleText(page, "Breakfast")).toBeVisible();
+  await setOnline(page, false);
+
+  expect(await printToPdfText(page)).toContain("Breakfast 07:30");
 });

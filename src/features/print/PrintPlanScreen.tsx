@@ -107,7 +107,8 @@ function PrintPlan({ dog }: { dog: Dog }): ReactElement {
   const formatter = useFormatter();
   const today = useToday(dog.timezone);
   const plan = usePlan(dog.id);
-  const logs = useQuery(queryLogs(dog.id, today), { keepOffline: true });
+  // A dog on paper has no logs, so its plan prints from the cache alone.
+  const logs = useQuery(dog.joinedOn === null ? null : queryLogs(dog.id, today), { keepOffline: true });
   const inviteRequest = useInviteRequest(dog);
   const isInviteLoading = inviteRequest.data === null && inviteRequest.error === null;
   const status = isInviteLoading ? "loading" : combineStatuses(plan, logs);
