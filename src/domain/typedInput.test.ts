@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { convertMinutesToTime } from "./dates";
 import { createFormatter } from "./formatter";
 import { emailSchema } from "./records/fields";
-import { matchesSearch, parseTypedTime } from "./typedInput";
+import { matchesSearch, parseTypedTime, parseTypedTimeNear } from "./typedInput";
 
 test.each([
   ["7:30", "07:30"],
@@ -40,4 +40,15 @@ test("an email with capitals and a trailing space equals the clean one", () => {
 
 test("search ignores case, accents, curly apostrophes and word order", () => {
   expect(matchesSearch("Zoë O'Brien", "  o’brien ZOE")).toBe(true);
+});
+
+test.each([
+  ["8:05", "20:40", "20:05"],
+  ["8:05 am", "20:40", "08:05"],
+  ["08:05", "20:40", "08:05"],
+  ["11", "12:00", "11:00"],
+  ["12:30", "07:00", "12:30"],
+  ["19:00", "07:00", "19:00"],
+])('on a 12-hour clock, "%s" typed over %s is %s', (text, previousTime, expectedTime) => {
+  expect(parseTypedTimeNear(text, previousTime)).toBe(expectedTime);
 });

@@ -1,4 +1,4 @@
-import { convertMinutesToTime, type LocalTime } from "./dates";
+import { convertMinutesToTime, convertTimeToMinutes, type LocalTime } from "./dates";
 
 const TIME_PATTERN = /^(\d{1,2})(?:\s*[:.,h\s]?\s*(\d{2}))?\s*(?:h|([ap])\.?\s*(?:m\.?)?)?$/;
 
@@ -12,6 +12,17 @@ export function parseTypedTime(text: string): LocalTime | null {
   if (hour > 23 || minute > 59 || (meridiem === "a" && hour > 12)) return null;
   const hourOfDay = meridiem ? (hour % 12) + (meridiem === "p" ? 12 : 0) : hour;
   return convertMinutesToTime(hourOfDay * 60 + minute);
+}
+
+/** On a 12-hour clock, "8:05" is the one of 8:05 AM and 8:05 PM that is nearer to `previousTime`. */
+export function parseTypedTimeNear(text: string, previousTime: LocalTime): LocalTime | null {
+  const time = parseTypedTime(text);
+  const afternoonTime = parseTypedTime(`${text} pm`);
+  // The suffix parses only where `text` has none. A leading zero marks a 24-hour time.
+  if (time === null || afternoonTime === null || text.trim().startsWith("0")) return time;
+  const getDistanceMin = (candidate: LocalTime): number =>
+    Math.abs(convertTimeToMinutes(candidate) - convertTimeToMinutes(previousTime));
+  return getDistanceMin(afternoonTime) < getDistanceMin(time) ? afternoonTime : time;
 }
 
 /** Lower-cases and removes accents and repeated whitespace, so that search matches text as people type it. */

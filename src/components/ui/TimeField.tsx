@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { parseTypedTime } from "@/domain/typedInput";
+import { parseTypedTime, parseTypedTimeNear } from "@/domain/typedInput";
 import { useFormatter } from "../FormatterContext";
 import type { InputProps } from "./FieldFrame";
 import { TimePickerButton } from "./pickers";
@@ -12,30 +12,31 @@ type TimeFieldProps = InputProps<string | null> & { placeholder?: string };
  * text when it is not a time, which `timeSchema` then reports.
  */
 export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
-  const { formatTime } = useFormatter();
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const { formatTime, uses24HourClock } = useFormatter();
+  const [typing, setTyping] = useState<{ text: string; previousTime: string | null } | null>(null);
   const time = parseTypedTime(value ?? "");
 
-  function emitText(text: string): void {
-    onChange(parseTypedTime(text) ?? (text.trim() || null));
-  }
-
   function handleTyping(text: string): void {
-    setTypedText(text);
-    emitText(text);
+    const previousTime = typing ? typing.previousTime : time;
+    setTyping({ text, previousTime });
+    const typedTime =
+      previousTime === null || uses24HourClock
+        ? parseTypedTime(text)
+        : parseTypedTimeNear(text, previousTime);
+    onChange(typedTime ?? (text.trim() || null));
   }
 
   function handlePick(pickedTime: string): void {
-    setTypedText(null);
-    emitText(pickedTime);
+    setTyping(null);
+    onChange(parseTypedTime(pickedTime));
   }
 
   return (
     <TextField
       {...fieldProps}
-      value={typedText ?? (time ? formatTime(time) : (value ?? ""))}
+      value={typing?.text ?? (time ? formatTime(time) : (value ?? ""))}
       onChange={handleTyping}
-      onBlur={() => setTypedText(null)}
+      onBlur={() => setTyping(null)}
       keyboardType="numbers-and-punctuation"
       autoCapitalize="none"
       autoCorrect={false}
