@@ -1,6 +1,11 @@
 import { collections, parseRecord } from "@/domain/collections";
 import { queryLatestMessages } from "@/domain/queries/questions";
-import { summarizeMessages, updateThreadIndex, type ReceivedMessage } from "@/domain/questions/threads";
+import {
+  getOtherAuthorMessageAt,
+  summarizeMessages,
+  updateThreadIndex,
+  type ReceivedMessage,
+} from "@/domain/questions/threads";
 import type { Thread } from "@/domain/records/thread";
 import {
   buildQuery,
@@ -43,7 +48,12 @@ export function refreshThread(dogId: string, threadId: string): Promise<Thread |
     const state = summarizeMessages(messages, summary.trainerId);
     // A message written offline can arrive after its assignment was removed.
     const title = assignment?.title ?? storedThread?.title ?? "An earlier exercise";
-    const thread = state && { ...state, id: threadId, title };
+    const thread = state && {
+      ...state,
+      id: threadId,
+      title,
+      otherAuthorMessageAt: getOtherAuthorMessageAt(messages, state.lastMessage),
+    };
     if (thread) setRecord(transaction, collections.threads(dogId), thread);
     else deleteRecord(transaction, collections.threads(dogId), threadId);
     updateRecord(transaction, collections.summaries, dogId, updateThreadIndex(summary, threadId, thread));

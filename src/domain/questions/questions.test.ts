@@ -1,7 +1,12 @@
 import { describe, expect, test } from "vitest";
 import { buildInbox } from "./inbox";
 import { createMessage, isMessageUnread, listMessageRecipientIds } from "./messages";
-import { summarizeMessages, updateThreadIndex } from "./threads";
+import {
+  getLatestIncomingAt,
+  getOtherAuthorMessageAt,
+  summarizeMessages,
+  updateThreadIndex,
+} from "./threads";
 
 function buildMessage(authorId: string, createdAt: number, receivedAt = createdAt) {
   return {
@@ -127,4 +132,11 @@ describe("buildInbox", () => {
   test("puts the most recent answered thread first", () => {
     expect(inbox.answered.map(({ threadId }) => threadId)).toEqual(["heel", "stay"]);
   });
+});
+
+test("a reply counts as incoming although the reader's offline follow-up is newer", () => {
+  const messages = [buildMessage("sam", 3), buildMessage("dana", 2), buildMessage("sam", 1)];
+  const [lastMessage] = messages;
+  const thread = { lastMessage, otherAuthorMessageAt: getOtherAuthorMessageAt(messages, lastMessage) };
+  expect(getLatestIncomingAt(thread, "sam")).toBe(2);
 });

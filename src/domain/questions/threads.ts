@@ -29,6 +29,16 @@ export function summarizeMessages(
   return { lastMessage: openQuestion ?? newestMessage, isUnanswered: openQuestion !== undefined };
 }
 
+/** Computes a thread's `otherAuthorMessageAt` from its latest `messages`, newest first. */
+export function getOtherAuthorMessageAt(messages: Message[], { authorId }: Thread["lastMessage"]): number {
+  return messages.find((message) => message.authorId !== authorId)?.createdAt ?? 0;
+}
+
+/** When anyone but `readerId` last wrote in `thread`; 0 if nobody has. */
+export function getLatestIncomingAt({ lastMessage, otherAuthorMessageAt }: Thread, readerId: string): number {
+  return lastMessage.authorId === readerId ? otherAuthorMessageAt : lastMessage.createdAt;
+}
+
 /** Replaces one thread's entries in a summary. A null `thread` removes them. */
 export function updateThreadIndex(index: ThreadIndex, threadId: string, thread: Thread | null): ThreadIndex {
   const otherEntries = Object.entries(index.lastMessageAtByThreadId)

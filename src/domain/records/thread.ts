@@ -15,6 +15,8 @@ export type Message = WithId<z.infer<typeof messageSchema>>;
 export const threadSchema = z.object({
   title: z.string(),
   lastMessage: messageSchema,
+  /** When anyone but the author of `lastMessage` last wrote; 0 if nobody has. */
+  otherAuthorMessageAt: epochMsSchema.default(0),
   isUnanswered: z.boolean(),
 });
 export type Thread = WithId<z.infer<typeof threadSchema>>;
