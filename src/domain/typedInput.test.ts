@@ -49,6 +49,6 @@ test.each([
   ["11", "12:00", "11:00"],
   ["12:30", "07:00", "12:30"],
   ["19:00", "07:00", "19:00"],
-])('on a 12-hour clock, "%s" typed over %s is %s', (text, previousTime, expectedTime) => {
-  expect(parseTypedTimeNear(text, previousTime)).toBe(expectedTime);
+])('on a 12-hour clock, "%s" near %s is %s', (text, referenceTime, expectedTime) => {
+  expect(parseTypedTimeNear(text, referenceTime)).toBe(expectedTime);
 });

@@ -14,14 +14,14 @@ export function parseTypedTime(text: string): LocalTime | null {
   return convertMinutesToTime(hourOfDay * 60 + minute);
 }
 
-/** On a 12-hour clock, "8:05" is the one of 8:05 AM and 8:05 PM that is nearer to `previousTime`. */
-export function parseTypedTimeNear(text: string, previousTime: LocalTime): LocalTime | null {
+/** On a 12-hour clock, "8:05" is the one of 8:05 AM and 8:05 PM that is nearer to `referenceTime`. */
+export function parseTypedTimeNear(text: string, referenceTime: LocalTime): LocalTime | null {
   const time = parseTypedTime(text);
   const afternoonTime = parseTypedTime(`${text} pm`);
   // The suffix parses only where `text` has none. A leading zero marks a 24-hour time.
   if (time === null || afternoonTime === null || text.trim().startsWith("0")) return time;
   const getDistanceMin = (candidate: LocalTime): number =>
-    Math.abs(convertTimeToMinutes(candidate) - convertTimeToMinutes(previousTime));
+    Math.abs(convertTimeToMinutes(candidate) - convertTimeToMinutes(referenceTime));
   return getDistanceMin(afternoonTime) < getDistanceMin(time) ? afternoonTime : time;
 }
 

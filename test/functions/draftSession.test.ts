@@ -207,14 +207,17 @@ test("a recording of the maximum size is accepted", async () => {
   expect(await readOutcome(visit)).toMatchObject({ state: "ready" });
 });
 
-test("writing by hand after a discarded draft keeps the transcript", async () => {
-  const visit = await seedConsentedVisit();
-  const ids = { sessionId: visit.session.id, requestId: randomUUID() };
-  const audio = { base64: btoa("audio"), mimeType: "audio/mp4" };
-  await runWithAssistant(visit, { transcribe: async () => "Spoken notes." }, { input: { ...ids, audio } });
-  await callAs(visit.trainer, discardDraftCallable, ids);
+test.each([startManualDraftCallable, draftSessionCallable])(
+  "$name after a discarded draft keeps the transcript",
+  async (callable) => {
+    const visit = await seedConsentedVisit();
+    const ids = { sessionId: visit.session.id, requestId: randomUUID() };
+    const audio = { base64: btoa("audio"), mimeType: "audio/mp4" };
+    await runWithAssistant(visit, { transcribe: async () => "Spoken notes." }, { input: { ...ids, audio } });
+    await callAs(visit.trainer, discardDraftCallable, ids);
 
-  await callAs(visit.trainer, startManualDraftCallable, { ...ids, requestId: randomUUID() });
+    await callAs(visit.trainer, callable, buildInput(visit));
 
-  expect(await readOutcome(visit)).toMatchObject({ state: "ready", recap: "", transcript: "Spoken notes." });
-});
+    expect(await readOutcome(visit)).toMatchObject({ state: "ready", transcript: "Spoken notes." });
+  },
+);

@@ -157,7 +157,7 @@ test("an empty day, warnings and long names", async ({ openApp }) => {
   await getTaskRow(page, "No free time").scrollIntoViewIfNeeded();
   await inspectScreen(page, "today-warnings");
   await openTaskRow(page, "Fluoxetine");
-  await expect(getButton(page, "Add a log")).toBeVisible();
+  await expect(getButton(page, "Edit my log")).toBeVisible();
   await inspectScreen(page, "today-task");
 
   await setOnline(page, true);
@@ -174,4 +174,35 @@ test("an empty day, warnings and long names", async ({ openApp }) => {
     .poll(() => getRecord(collections.profiles, owner.id))
     .toMatchObject({ mutedNoticeKinds: ["recap"] });
   await inspectScreen(page, "today-alert-settings");
+});
+
+test("a late dose while offline, on a 12-hour clock", async ({ openApp }) => {
+  const { owner, dog } = await seedClientFamily({ ageDays: 3 });
+  await seedRoutineItem(dog, {
+    ...PILL_FIELDS,
+    recurrence: { type: "monthly" },
+    startDate: getDogDate(dog, -3),
+  });
+  await seedHistory(dog, () => null);
+  const page = await openApp(owner, routes.today, { locale: "en-US" });
+  await expect(getTaskRow(page, "Fluoxetine")).toContainText("Overdue");
+  await setOnline(page, false);
+  await expect(getTaskRow(page, "Fluoxetine")).toContainText("Check if anyone gave this");
+  await inspectScreen(page, "today-late-dose");
+
+  await openTaskRow(page, "Fluoxetine");
+  await getButton(page, "Add details").click();
+  await getField(page, "Note").fill("Hidden in cheese.");
+  await getButton(page, "Save").click();
+  await getButton(page, "Edit my log").click();
+  await getButton(page, "Change time").click();
+  await getField(page, "What time?").fill("8:05");
+  await inspectScreen(page, "today-edit-log");
+
+  await getButton(page, "Save").click();
+  await getButton(page, "Edit in the plan").click();
+  await getField(page, "First day").fill(getDogDate(dog));
+  await getButton(page, "Save").click();
+  await page.getByRole("alert").scrollIntoViewIfNeeded();
+  await inspectScreen(page, "today-late-dose-refusal");
 });

@@ -39,7 +39,14 @@ function completeDraftJob(job: DraftJob, generatedDraft: GeneratedDraft, nowMs: 
   return runTransaction(async (transaction) => {
     if (await isJobCurrent(transaction, job)) {
       chargeCredit(transaction, await getRecord(collections.accounts, job.trainerId, transaction), nowMs);
-      const fields = { ...generatedDraft, state: "ready", updatedAt: nowMs } as const;
+      // A draft from typed notes alone keeps an earlier draft's transcript.
+      const { transcript, ...content } = generatedDraft;
+      const fields = {
+        ...content,
+        ...(transcript !== null && { transcript }),
+        state: "ready",
+        updatedAt: nowMs,
+      } as const;
       updateRecord(transaction, collections.drafts(job.trainerId), job.sessionId, fields);
     }
     deleteRecord(transaction, draftJobs, job.id);

@@ -1,46 +1,62 @@
 import { useState, type ReactElement } from "react";
+import type { LocalTime } from "@/domain/dates";
 import { parseTypedTime, parseTypedTimeNear } from "@/domain/typedInput";
 import { useFormatter } from "../FormatterContext";
 import type { InputProps } from "./FieldFrame";
 import { TimePickerButton } from "./pickers";
+import { Text } from "./Text";
 import { TextField } from "./TextField";
 
-type TimeFieldProps = InputProps<string | null> & { placeholder?: string };
+type TimeFieldProps = InputProps<string | null> & {
+  placeholder?: string;
+  /** On a 12-hour clock, a time without AM or PM is read as the one nearer to this, and otherwise as typed. */
+  referenceTime?: LocalTime;
+};
 
 /**
  * A time that can be typed or picked. `onChange` receives "HH:mm", null when the field is empty, or the raw
  * text when it is not a time, which `timeSchema` then reports.
  */
-export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+export function TimeField({ value, onChange, referenceTime, ...fieldProps }: TimeFieldProps): ReactElement {
   const { formatTime, uses24HourClock } = useFormatter();
-  const [typing, setTyping] = useState<{ text: string; previousTime: string | null } | null>(null);
+  const [typedText, setTypedText] = useState<string | null>(null);
   const time = parseTypedTime(value ?? "");
 
   function handleTyping(text: string): void {
-    const previousTime = typing ? typing.previousTime : time;
-    setTyping({ text, previousTime });
+    setTypedText(text);
     const typedTime =
-      previousTime === null || uses24HourClock
-        ? parseTypedTime(text)
-        : parseTypedTimeNear(text, previousTime);
+      referenceTime && !uses24HourClock ? parseTypedTimeNear(text, referenceTime) : parseTypedTime(text);
     onChange(typedTime ?? (text.trim() || null));
   }
 
   function handlePick(pickedTime: string): void {
-    setTyping(null);
+    setTypedText(null);
     onChange(parseTypedTime(pickedTime));
   }
 
+  // A form can be saved before the field loses focus and formats its text.
+  const isMeridiemImplied =
+    time !== null && typedText !== null && !uses24HourClock && !/[ap]/i.test(typedText);
+  const control = (
+    <>
+      {isMeridiemImplied && (
+        <Text variant="detail" color="faint">
+          {time < "12:00" ? "AM" : "PM"}
+        </Text>
+      )}
+      <TimePickerButton label={fieldProps.label} value={time} onChange={handlePick} />
+    </>
+  );
   return (
     <TextField
       {...fieldProps}
-      value={typing?.text ?? (time ? formatTime(time) : (value ?? ""))}
+      value={typedText ?? (time ? formatTime(time) : (value ?? ""))}
       onChange={handleTyping}
-      onBlur={() => setTyping(null)}
+      onBlur={() => setTypedText(null)}
       keyboardType="numbers-and-punctuation"
       autoCapitalize="none"
       autoCorrect={false}
-      control={<TimePickerButton label={fieldProps.label} value={time} onChange={handlePick} />}
+      control={control}
     />
   );
 }

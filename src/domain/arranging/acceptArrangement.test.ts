@@ -133,17 +133,20 @@ test.each([
   },
 );
 
-test("an every-day time reaches a weekday that also has a 'this day only' edit", () => {
-  const everyDayEdits = { Settle_1: { time: "17:00", isHandPlaced: true } };
-  const context = acceptPreview(buildContext(), {
-    scope: "week",
-    date: TUESDAY,
-    editsByDate: { [MONDAY]: { ...RECALL_AT_SEVEN[MONDAY], ...everyDayEdits } },
-    everyDayEdits,
-    scopesByDate: { [MONDAY]: "date" },
-  });
-  expect(getTimesByTitle(context, NEXT_MONDAY)).toEqual({ Recall: "18:00", Settle: "17:00" });
-});
+test.each(["week", "date"] as const)(
+  "saved by %s, an every-day time reaches a weekday that also has a one-day edit",
+  (scope) => {
+    const everyDayEdits = { Settle_1: { time: "17:00", isHandPlaced: true } };
+    const context = acceptPreview(buildContext(), {
+      scope,
+      date: MONDAY,
+      editsByDate: { [MONDAY]: { ...RECALL_AT_SEVEN[MONDAY], ...everyDayEdits } },
+      everyDayEdits,
+      scopesByDate: { [MONDAY]: "date" },
+    });
+    expect(getTimesByTitle(context, NEXT_MONDAY)).toEqual({ Recall: "18:00", Settle: "17:00" });
+  },
+);
 
 test("a logged item stays put today and follows the new arrangement next week", () => {
   const logged = logRecall(acceptPreview(buildContext()));

@@ -23,6 +23,14 @@ export function listWeekDates(startDate: LocalDate): LocalDate[] {
   return listDates(startDate, addDays(startDate, 6));
 }
 
+/** The scope of the edits of `date`. Choosing the whole week does not widen an earlier choice for that date. */
+export function getEditScope(
+  { scope, date: previewedDate, scopesByDate }: Arrangement,
+  date: LocalDate,
+): ArrangementScope {
+  return date === previewedDate && scope !== "week" ? scope : (scopesByDate[date] ?? scope);
+}
+
 /**
  * Keeps the stored placement of a logged item, and that of a hand-placed item which `items` lacks. They apply
  * again when the log is undone or the rest day is cancelled.
@@ -44,9 +52,11 @@ function arePlacementsEqual(keys: string[], first: Placements, second: Placement
 /** Returns the dog's schedule with `arrangement` applied. Each saved date gets exactly its preview. */
 export function acceptArrangement(
   context: ArrangingContext,
-  { scope, date: previewedDate, editsByDate, everyDayEdits, scopesByDate }: Arrangement,
+  arrangement: Arrangement,
   today: LocalDate,
 ): Schedule {
+  const { scope, date: previewedDate, editsByDate, everyDayEdits } = arrangement;
+  const isEveryWeekdaySaved = scope === "week" || Object.keys(everyDayEdits).length > 0;
   const { schedule } = context.dog.plan;
   const placementsByWeekday = { ...schedule.placementsByWeekday };
   const placementsByDate = { ...schedule.placementsByDate };
@@ -62,8 +72,8 @@ export function acceptArrangement(
     const { items } = arrangeDate(context, date, edits);
     const datePlacements = createDatePlacements(items, getPlacements(schedule, date));
     placementsByDate[date] = datePlacements;
-    const editScope = date === previewedDate ? scope : (scopesByDate[date] ?? scope);
-    if (editScope === "date" && scope !== "week") continue;
+    const editScope = getEditScope(arrangement, date);
+    if (editScope === "date" && !isEveryWeekdaySaved) continue;
 
     // Arranging the week does not extend a "this day only" time, stored or not, to the following weeks.
     const weekdayEditsByScope = {

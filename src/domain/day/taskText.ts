@@ -54,3 +54,8 @@ export function formatDoubleDoseWarning(doubleDoseLogs: Log[]): string {
 export function formatOverdueLabel({ isInSync }: { isInSync: boolean }): string {
   return isInSync ? "Overdue" : "Check if anyone gave this";
 }
+
+/** The label of the button that opens the log sheet of a task which is already logged. */
+export function formatNextLogLabel(activeLogs: Log[], userId: string): string {
+  return activeLogs.some(({ authorId }) => authorId === userId) ? "Edit my log" : "Add a log";
+}

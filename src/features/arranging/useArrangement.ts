@@ -1,5 +1,10 @@
 import { useState } from "react";
-import { listWeekDates, type Arrangement, type ArrangementScope } from "@/domain/arranging/acceptArrangement";
+import {
+  getEditScope,
+  listWeekDates,
+  type Arrangement,
+  type ArrangementScope,
+} from "@/domain/arranging/acceptArrangement";
 import { arrangeDate } from "@/domain/arranging/arrangeDay";
 import { convertItemsToPlacements, type DayItem } from "@/domain/arranging/dayItem";
 import { findConflict, type Conflict } from "@/domain/arranging/findConflict";
@@ -35,12 +40,12 @@ export function useArrangement(
   const [everyDayEdits, setEveryDayEdits] = useState<Placements>({});
   const [scopesByDate, setScopesByDate] = useState<Arrangement["scopesByDate"]>({});
   const date = parseUpcomingDate(selectedDate, today);
+  const arrangement = { scope, date, editsByDate, everyDayEdits, scopesByDate };
 
   function selectDate(nextDate: LocalDate): void {
     setSelectedDate(nextDate);
-    if (scope === "week") return;
-    if (date in editsByDate) setScopesByDate({ ...scopesByDate, [date]: scope });
-    selectScope(scopesByDate[nextDate] ?? scope);
+    if (date in editsByDate) setScopesByDate({ ...scopesByDate, [date]: getEditScope(arrangement, date) });
+    if (scope !== "week") selectScope(scopesByDate[nextDate] ?? scope);
   }
 
   function listChosenDates({ isEveryDay }: TimeChoice): LocalDate[] {
@@ -53,7 +58,7 @@ export function useArrangement(
   }
 
   return {
-    arrangement: { scope, date, editsByDate, everyDayEdits, scopesByDate },
+    arrangement,
     day: arrangeDate(context, date, editsByDate[date]),
     selectDate,
     selectScope,

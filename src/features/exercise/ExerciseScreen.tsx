@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { useToday } from "@/device/clock";
 import { isCompleted } from "@/domain/day/foldLogs";
+import { formatNextLogLabel } from "@/domain/day/taskText";
 import { routes } from "@/domain/routes";
 import { useCurrentUser } from "../account/CurrentUserContext";
 import { DogRoute } from "../dogs/DogRoute";
@@ -19,6 +20,7 @@ import { useAssignmentTask } from "./useAssignmentTask";
 
 function MemberExercise({ dog, assignment }: ExerciseProps): ReactElement {
   const today = useToday(dog.timezone);
+  const { userId } = useCurrentUser();
   const [isLogging, setIsLogging] = useState(false);
   const task = useAssignmentTask(dog, assignment.id, { isLogging });
   const canLog = task !== null && task.date <= today;
@@ -30,7 +32,7 @@ function MemberExercise({ dog, assignment }: ExerciseProps): ReactElement {
     <View className="flex-row gap-8">
       {canLog && (
         <Button
-          label={task.status === "pending" ? "Log it" : "Add a log"}
+          label={task.status === "pending" ? "Log it" : formatNextLogLabel(task.activeLogs, userId)}
           variant={canPractice ? "secondary" : "primary"}
           className="flex-1"
           onPress={() => setIsLogging(true)}

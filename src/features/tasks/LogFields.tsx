@@ -13,7 +13,7 @@ import { TimeField } from "@/components/ui/TimeField";
 import { useToday } from "@/device/clock";
 import type { LogFormValues } from "@/domain/day/logForm";
 import type { Dog } from "@/domain/records/dog";
-import { outcomeSchema, type LogInput, type LogStatus, type TaskKind } from "@/domain/records/task";
+import { outcomeSchema, type LogInput, type LogStatus, type Task } from "@/domain/records/task";
 import { Field } from "../forms/Field";
 import type { AppForm } from "../forms/useAppForm";
 import { FlagToggle } from "./FlagToggle";
@@ -26,7 +26,7 @@ const STATUS_OPTIONS: ChoiceOption<LogStatus>[] = [
 const OUTCOME_OPTIONS = outcomeSchema.options.map((value) => ({ value, label: OUTCOME_LABELS[value] }));
 const INITIAL_DURATION_MIN = 10;
 
-type FormProps = { form: AppForm<LogFormValues, LogInput>; dog: Dog };
+type FormProps = { form: AppForm<LogFormValues, LogInput>; dog: Dog; task: Task };
 
 function DurationField({ form }: Pick<FormProps, "form">): ReactElement {
   return (
@@ -48,7 +48,7 @@ function DurationField({ form }: Pick<FormProps, "form">): ReactElement {
   );
 }
 
-function DoneAtFields({ form, dog }: FormProps): ReactElement {
+function DoneAtFields({ form, dog, task }: FormProps): ReactElement {
   const { formatDate, formatTime } = useFormatter();
   const today = useToday(dog.timezone);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -59,7 +59,13 @@ function DoneAtFields({ form, dog }: FormProps): ReactElement {
           {(input) => <DateField label="Which day?" {...input} />}
         </Field>
         <Field form={form} name="doneTime">
-          {(input) => <TimeField label="What time?" {...input} />}
+          {(input) => (
+            <TimeField
+              label="What time?"
+              referenceTime={task.scheduledTime ?? form.formState.defaultValues?.doneTime}
+              {...input}
+            />
+          )}
         </Field>
       </>
     );
@@ -75,7 +81,13 @@ function DoneAtFields({ form, dog }: FormProps): ReactElement {
   );
 }
 
-export function LogFields({ form, dog, kind }: FormProps & { kind: TaskKind }): ReactElement {
+export function LogFields({
+  form,
+  dog,
+  task,
+  replacesNote,
+}: FormProps & { replacesNote: boolean }): ReactElement {
+  const { kind } = task;
   const isSkipped = useWatch({ control: form.control, name: "status" }) === "skipped";
   return (
     <>
@@ -89,12 +101,19 @@ export function LogFields({ form, dog, kind }: FormProps & { kind: TaskKind }): 
       )}
       {!isSkipped && kind !== "medication" && <DurationField form={form} />}
       <Field form={form} name="note">
-        {(input) => <TextField label="Note" multiline {...input} />}
+        {(input) => (
+          <TextField
+            label="Note"
+            hint={replacesNote ? "This replaces your earlier note." : undefined}
+            multiline
+            {...input}
+          />
+        )}
       </Field>
       <Field form={form} name="isFlagged">
         {(input) => <FlagToggle dog={dog} {...input} />}
       </Field>
-      <DoneAtFields form={form} dog={dog} />
+      <DoneAtFields form={form} dog={dog} task={task} />
     </>
   );
 }

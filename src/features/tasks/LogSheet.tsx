@@ -103,7 +103,7 @@ export function LogSheet({
           }
         />
       )}
-      <LogFields form={form} dog={dog} kind={task.kind} />
+      <LogFields form={form} dog={dog} task={task} replacesNote={Boolean(ownLog?.note)} />
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useToday } from "@/device/clock";
 import type { DayTask } from "@/domain/day/doses";
 import { getTaskDate } from "@/domain/day/planTasks";
+import { formatNextLogLabel } from "@/domain/day/taskText";
 import type { Dog } from "@/domain/records/dog";
 import type { Task } from "@/domain/records/task";
 import { routes } from "@/domain/routes";
@@ -30,12 +31,13 @@ import { useLogActions } from "./useLogActions";
 
 function TaskActions({ dog, task }: { dog: Dog; task: DayTask }): ReactElement {
   const { saveLog } = useLogActions(dog);
+  const { userId } = useCurrentUser();
   const [isLogging, setIsLogging] = useState(false);
   const isPending = task.status === "pending";
   return (
     <View className="flex-row gap-8">
       <Button
-        label={isPending ? "Add details" : "Add a log"}
+        label={isPending ? "Add details" : formatNextLogLabel(task.activeLogs, userId)}
         variant="secondary"
         className="flex-1"
         onPress={() => setIsLogging(true)}
