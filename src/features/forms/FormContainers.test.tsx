@@ -19,6 +19,15 @@ test("Back is disabled while a form is being submitted", async () => {
   expect(screen.getByRole("button", { name: "Back" })).toBeDisabled();
 });
 
+test("a failed validation is reported beside the submit button", async () => {
+  signInWithDog();
+  await renderApp(routes.feedback);
+
+  await pressButton(/^Send/);
+
+  expect(await screen.findByText("Check the marked fields above.")).toBeOnTheScreen();
+});
+
 test("Cancel is disabled while a confirmed action is running", async () => {
   await renderApp(routes.dogProfile(signInWithDog().dog.id));
   stallServerCalls();

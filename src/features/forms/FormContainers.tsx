@@ -3,6 +3,7 @@ import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { Sheet, type SheetProps } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { DiscardGuard } from "./DiscardGuard";
 import type { FormStatus } from "./useAppForm";
 import { useBlockSystemBack } from "./useBlockSystemBack";
@@ -17,6 +18,12 @@ function SubmitFooter({
   return (
     <>
       <ErrorBanner message={form.submitError} />
+      {/* Only text fields take the focus, so another invalid field can be off screen. */}
+      {form.hasFieldErrors && (
+        <Text variant="detail" color="danger" className="text-center">
+          Check the marked fields above.
+        </Text>
+      )}
       <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
       {footer}
     </>

@@ -8,6 +8,7 @@ export type FormStatus = {
   isSubmitting: boolean;
   /** The failure of `onSubmit`, in words for the user. */
   submitError: string | null;
+  hasFieldErrors: boolean;
   hasUnsavedChanges: boolean;
 };
 
@@ -28,7 +29,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const action = useAction(onSubmit);
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
   const submitValidValues = form.handleSubmit(async (values) => {
     if (await action.run(values)) form.reset(form.getValues());
   });
@@ -37,6 +38,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     submit: () => void submitValidValues(),
     isSubmitting,
     submitError: action.error,
+    hasFieldErrors: Object.keys(errors).length > 0,
     hasUnsavedChanges: isDirty && !isSubmitting,
   };
 }
