@@ -50,6 +50,7 @@ test("a missed monthly dose is overdue until it is logged, unless it predates th
   await seedRoutineItem(dog, { ...monthlyFields, id: "wormer", title: "Wormer" });
   const page = await openApp(owner);
   await expect(getTaskRow(page, "Flea tablet")).toContainText("Overdue");
+  await expect(page.getByTestId("day-summary")).toContainText("Nothing new today");
 
   await getButton(page, "Log Flea tablet").click();
 

@@ -14,12 +14,17 @@ import { BadgeCelebration } from "../progress/BadgeCelebration";
 import type { Day } from "../tasks/useDays";
 import { useLiveStreak } from "./useLiveStreak";
 
-function formatHeadline({ taskCount, completedCount }: DayCounts, isFuture: boolean): string {
-  if (taskCount === 0) return "A free day";
+function formatHeadline(
+  { taskCount, completedCount }: DayCounts,
+  { isFuture, hasEarlierDoses }: { isFuture: boolean; hasEarlierDoses: boolean },
+): string {
+  if (taskCount === 0) return hasEarlierDoses ? "Nothing new today" : "A free day";
   return isFuture ? `${taskCount} planned` : `${completedCount} of ${taskCount} done`;
 }
 
-export function DaySummaryCard({ dog, day, today }: { dog: Dog; day: Day; today: LocalDate }): ReactElement {
+type DaySummaryCardProps = { dog: Dog; day: Day; today: LocalDate; hasEarlierDoses: boolean };
+
+export function DaySummaryCard({ dog, day, today, hasEarlierDoses }: DaySummaryCardProps): ReactElement {
   const { data: summary } = useDocument(collections.summaries, dog.id, { keepOffline: true });
   const streak = useLiveStreak(dog, summary, day.date);
   const counts = countDay(day.tasks, day.isRestDay);
@@ -27,7 +32,7 @@ export function DaySummaryCard({ dog, day, today }: { dog: Dog; day: Day; today:
     <Card tone="hero" testID="day-summary">
       <View className="flex-row flex-wrap items-center justify-between gap-x-8 gap-y-4">
         <Heading variant="title" color="spark">
-          {formatHeadline(counts, day.date > today)}
+          {formatHeadline(counts, { isFuture: day.date > today, hasEarlierDoses })}
         </Heading>
         {streak > 0 && <Pill tone="spark" icon="fire" label={`${streak}-day streak`} />}
       </View>

@@ -36,7 +36,9 @@ function DayTasks({ dog, date, today, emptyState }: DayTasksProps): ReactElement
   const isEmpty = day.tasks.length === 0 && shownDoses.length === 0;
   return (
     <>
-      {isReady && <DaySummaryCard dog={dog} day={day} today={today} />}
+      {isReady && (
+        <DaySummaryCard dog={dog} day={day} today={today} hasEarlierDoses={shownDoses.length > 0} />
+      )}
       {day.isRestDay && (
         <Banner
           tone="good"
