@@ -3,10 +3,11 @@ import { collections } from "@/domain/collections";
 import { addDays, DAY_MS, getLocalDate, type LocalDate } from "@/domain/dates";
 import { createDogProfile, type Dog, type DogProfile } from "@/domain/records/dog";
 import type { Household } from "@/domain/records/household";
-import { commitWrites, runTransaction, setRecord, updateRecord } from "../../functions/src/core/database";
+import { commitWrites, setRecord, updateRecord } from "../../functions/src/core/database";
 import { writeNewDog } from "../../functions/src/dogs/dogRecords";
 import { buildOwnHousehold } from "../../functions/src/dogs/ownHousehold";
 import { seedTrainer, seedUser, type SeededUser } from "./users";
+import { runSeedTransaction } from "./runSeedTransaction";
 
 export type HouseholdOptions = {
   name?: string;
@@ -52,7 +53,7 @@ export function seedDog(
     household,
     trainer: trainer ?? null,
   };
-  return runTransaction(async (transaction) => {
+  return runSeedTransaction(async (transaction) => {
     const dog = writeNewDog(transaction, newDog, Date.now());
     const createdAt = dog.createdAt - ageDays * DAY_MS;
     const joinedOn = dog.joinedOn && getDogDate(dog, -ageDays);

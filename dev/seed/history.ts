@@ -8,11 +8,12 @@ import { countDay } from "@/domain/progress/dayCounts";
 import type { Dog } from "@/domain/records/dog";
 import type { CountsByDate } from "@/domain/records/dayCounts";
 import type { Log, LogInput, Task } from "@/domain/records/task";
-import { getRecord, runTransaction } from "../../functions/src/core/database";
-import { readHistory, writeHistory } from "../../functions/src/days/history";
+import { getRecord } from "../../functions/src/core/database";
+import { writeHistory } from "../../functions/src/days/history";
 import { readPlan } from "../../functions/src/days/readPlan";
 import { seedRecords } from "./plans";
 import type { SeededUser } from "./users";
+import { runSeedTransaction } from "./runSeedTransaction";
 
 /** Returns who logged `task` and how, or null to leave it pending. `daysAgo` is 0 for today. */
 export type ChooseLog = (task: Task, daysAgo: number) => (Partial<LogInput> & { by: SeededUser }) | null;
@@ -47,10 +48,9 @@ export async function seedHistory(dog: Dog, chooseLog: ChooseLog): Promise<Log[]
     allLogs.push(...logs);
   }
   await seedRecords(collections.tasks(dog.id), allTasks);
-  await runTransaction(async (transaction) => {
+  await runSeedTransaction(async (transaction) => {
     const summary = await getRecord(collections.summaries, dog.id, transaction);
-    const storedHistory = await readHistory(dog.id, transaction);
-    writeHistory(transaction, { summary, storedHistory, recountedDays, nowMs: Date.now() });
+    writeHistory(transaction, { summary, storedHistory: {}, recountedDays, nowMs: Date.now() });
   });
   // Logs go last, so that their triggers find nothing to change and do not contend with the writes above.
   await seedRecords(collections.logs(dog.id), allLogs);

@@ -3,9 +3,9 @@ import { DAY_MS } from "@/domain/dates";
 import type { Dog } from "@/domain/records/dog";
 import type { MethodElement } from "@/domain/records/element";
 import { upsertMilestone } from "@/domain/training/milestones";
-import { runTransaction } from "../../functions/src/core/database";
 import { writeMilestones } from "../../functions/src/training/milestones";
 import { readSkillProgress, writeSkillProgress } from "../../functions/src/training/skillProgress";
+import { runSeedTransaction } from "./runSeedTransaction";
 
 type Skill = Pick<MethodElement, "id" | "title">;
 
@@ -15,7 +15,7 @@ export function seedSkillLevel(
   skill: Skill,
   { level, comment = "", ageDays = 0 }: { level: number; comment?: string; ageDays?: number },
 ): Promise<void> {
-  return runTransaction(async (transaction) => {
+  return runSeedTransaction(async (transaction) => {
     const progress = await readSkillProgress(dog.id, transaction);
     const change = { skillId: skill.id, title: skill.title, level, comment };
     writeSkillProgress(transaction, progress, [change], Date.now() - ageDays * DAY_MS);
@@ -25,7 +25,7 @@ export function seedSkillLevel(
 /** Appends a milestone. */
 export function seedMilestone(dog: Dog, title: string, targetLevels: [Skill, number][] = []): Promise<void> {
   const targets = targetLevels.map(([skill, level]) => ({ skillId: skill.id, title: skill.title, level }));
-  return runTransaction(async (transaction) => {
+  return runSeedTransaction(async (transaction) => {
     const progress = await readSkillProgress(dog.id, transaction);
     const milestones = upsertMilestone(progress.milestones, randomUUID(), { title, targets });
     writeMilestones(transaction, progress, milestones, Date.now());
